@@ -1,0 +1,27 @@
+import type { DrumVoice } from "../lesson/voices";
+
+export type Profile = "easy" | "standard" | "expert";
+
+export type Grade = "perfect" | "early" | "late" | "missed" | "extra";
+
+export type GradeCounts = Record<Grade, number>;
+
+export type HitEvent = {
+  voice: DrumVoice;
+  /** 1 to 127. */
+  velocity: number;
+  /** The source's own timestamp on the `performance.now()` timeline, with no latency subtracted. */
+  timestampMs: number;
+  source: "midi" | "pad";
+};
+
+export type DrumTiming = {
+  voice: DrumVoice;
+  /** Mean of hit time minus note time; negative is early. 0 when `hits` is 0. */
+  meanOffsetMs: number;
+  /** Population standard deviation of the offsets. */
+  spreadMs: number;
+  /** Count of matched notes. */
+  hits: number;
+  misses: number;
+};
