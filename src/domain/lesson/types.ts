@@ -30,6 +30,10 @@ export type Lesson = Pattern & {
   /** Position in the course, from 1. */
   order: number;
   isFree: boolean;
+  /** The lesson that must be passed first. The first lesson of a course has none. */
+  prerequisiteId?: string;
+  /** Bar count of a figure that repeats from bar 1 and that a drill keeps whole, such as a clave. */
+  phraseBars?: number;
 };
 
 export type Course = { id: string; title: string; order: number; lessonIds: string[] };

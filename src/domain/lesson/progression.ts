@@ -1,0 +1,51 @@
+import type { LessonState, ProgressByLesson } from "../progress/types";
+import type { Course, Lesson } from "./types";
+
+function isPassed(lessonId: string, progressByLesson: ProgressByLesson): boolean {
+  return progressByLesson[lessonId]?.state === "passed";
+}
+
+/** Returns the state that progress alone gives `lesson`. `isProLocked` covers the entitlement. */
+export function getLessonState(lesson: Lesson, progressByLesson: ProgressByLesson): LessonState {
+  if (isPassed(lesson.id, progressByLesson)) return "passed";
+  const { prerequisiteId } = lesson;
+  return !prerequisiteId || isPassed(prerequisiteId, progressByLesson) ? "unlocked" : "locked";
+}
+
+export function isProLocked(lesson: Lesson, isPro: boolean): boolean {
+  return !lesson.isFree && !isPro;
+}
+
+export function countPassedLessons(course: Course, progressByLesson: ProgressByLesson): number {
+  return course.lessonIds.filter((lessonId) => isPassed(lessonId, progressByLesson)).length;
+}
+
+export function isCourseFinished(course: Course, progressByLesson: ProgressByLesson): boolean {
+  return countPassedLessons(course, progressByLesson) === course.lessonIds.length;
+}
+
+/**
+ * Returns the lesson to offer next: the first unlocked one from the last played lesson onwards,
+ * wrapping around the end of `lessons`. It is Pro-locked only when no other is left, and
+ * undefined when every lesson is passed.
+ */
+export function getNextLesson<Item extends Lesson>(
+  lessons: readonly Item[],
+  progressByLesson: ProgressByLesson,
+  isPro: boolean,
+): Item | undefined {
+  const startIndex = findLastPlayedIndex(lessons, progressByLesson);
+  const unlockedLessons = [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)].filter(
+    (lesson) => getLessonState(lesson, progressByLesson) === "unlocked",
+  );
+  return unlockedLessons.find((lesson) => !isProLocked(lesson, isPro)) ?? unlockedLessons[0];
+}
+
+/** Returns 0 when none of `lessons` has progress. */
+function findLastPlayedIndex(lessons: readonly Lesson[], progressByLesson: ProgressByLesson) {
+  const updateTimesMs = lessons.map((lesson) => {
+    const progress = progressByLesson[lesson.id];
+    return progress ? Date.parse(progress.updatedAt) : 0;
+  });
+  return updateTimesMs.indexOf(Math.max(...updateTimesMs));
+}
