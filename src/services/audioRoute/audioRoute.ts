@@ -1,0 +1,25 @@
+import type { Unsubscribe } from "@/domain/events/emitter";
+
+export type AudioRouteKind = "speaker" | "wired" | "usb" | "bluetooth" | "other";
+
+/** The output through which the app is heard. */
+export type AudioRoute = {
+  kind: AudioRouteKind;
+  /** The platform's name of the device, such as "AirPods Pro". */
+  name: string;
+  /** Null where the platform reports none. */
+  outputLatencyMs: number | null;
+};
+
+export interface AudioRouteMonitor {
+  /** Returns the same object until the route or its latency changes. */
+  getRoute(): AudioRoute;
+  /** Reports a change of route or of its latency. */
+  subscribe(listener: () => void): Unsubscribe;
+  /** Reports only that sound moved to another device. */
+  subscribeToDeviceChanges(listener: () => void): Unsubscribe;
+}
+
+export function getRouteId({ kind, name }: AudioRoute): string {
+  return `${kind}:${name}`;
+}
