@@ -25,3 +25,21 @@ export type DrumTiming = {
   hits: number;
   misses: number;
 };
+
+/** A written note with its grade. `tick` and `voice` identify it within its bar. */
+export type GradedNote = {
+  tick: number;
+  voice: DrumVoice;
+  grade: Exclude<Grade, "extra">;
+  /** Hit time minus note time; negative is early. Null for a missed note. */
+  offsetMs: number | null;
+};
+
+export type ExtraHit = {
+  /** Fractional ticks from the start of the bar in which the hit fell. */
+  tick: number;
+  voice: DrumVoice;
+};
+
+/** The grades of one bar, in tick order. A note that has no grade yet has no entry. */
+export type BarGrades = { notes: GradedNote[]; extras: ExtraHit[] };
