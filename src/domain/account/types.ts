@@ -1,0 +1,25 @@
+import type { AccountSettings } from "../settings/settings";
+
+/** Owner of the records written while nobody is signed in. Every other record belongs to a user id. */
+export const GUEST_OWNER_ID = "guest";
+
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+
+/** `displayName` is empty until the user sets one. */
+export type User = { id: string; email: string; displayName: string; createdAt: string };
+
+export type ProfileUpdate = Partial<AccountSettings & Pick<User, "displayName">>;
+
+/** One sign-in on this device. `userId` ties `token` to the only data that it may upload. */
+export type AuthSession = { userId: string; token: string };
+
+/** `token` is StoreKit's signed transaction, or Google Play's purchase token. */
+export type PurchaseProof = { store: "apple" | "google"; token: string };
+
+/** The optional fields describe the account's latest purchase, and are absent without one. */
+export type AccountEntitlement = {
+  pro: boolean;
+  expiresAt?: string;
+  source?: PurchaseProof["store"];
+  productId?: string;
+};

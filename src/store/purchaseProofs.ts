@@ -1,0 +1,10 @@
+import { enqueuePurchaseProof } from "@/database/purchases";
+import type { PurchaseProof } from "@/domain/account/types";
+
+import { writeSyncedData } from "./ownerData";
+import type { AppThunk } from "./store";
+
+/** Resolves once `proof` is committed to the sync queue. */
+export function queuePurchaseProof(proof: PurchaseProof): AppThunk {
+  return writeSyncedData((sql, ownerId) => enqueuePurchaseProof(sql, ownerId, proof));
+}

@@ -1,0 +1,37 @@
+import { DatabaseSync } from "node:sqlite";
+
+import type { SqlDriver } from "@/services/sqlite";
+
+export type NodeSqlDriver = SqlDriver & {
+  /** Makes every statement that matches `pattern` fail, until it is called with null. */
+  failStatements(pattern: RegExp | null): void;
+  close(): void;
+};
+
+export function createNodeSqlDriver(path = ":memory:"): NodeSqlDriver {
+  const connection = new DatabaseSync(path);
+  let failurePattern: RegExp | null = null;
+
+  function checkStatement(statement: string): string {
+    if (failurePattern?.test(statement)) throw new Error("database or disk is full");
+    return statement;
+  }
+
+  return {
+    async runScript(script) {
+      connection.exec(checkStatement(script));
+    },
+    async run(statement, parameters) {
+      connection.prepare(checkStatement(statement)).run(...parameters);
+    },
+    async query<Row>(...[statement, parameters]: Parameters<SqlDriver["query"]>) {
+      const rows = connection.prepare(checkStatement(statement)).all(...parameters);
+      // node:sqlite returns rows without a prototype, where expo-sqlite returns plain objects.
+      return Array.from(rows, (row) => ({ ...row }) as Row);
+    },
+    failStatements(pattern) {
+      failurePattern = pattern;
+    },
+    close: () => connection.close(),
+  };
+}
