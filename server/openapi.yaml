@@ -6,7 +6,7 @@ info:
     Accounts, sync and purchase verification for the Stickwise app.
 
     - Bodies are JSON of at most 1 MiB. An optional field is omitted, never `null`. Unknown fields are ignored.
-    - String lengths count Unicode code points. Names and titles contain no control characters.
+    - Strings are trimmed before validation, and their lengths count Unicode code points.
     - Every failure has an `Error` body. Retry after 429 and 5xx; any other 4xx is final for that request.
     - Record ids are scoped to the account, and every sync write is idempotent.
 security:
@@ -343,7 +343,8 @@ paths:
       summary: Get the account's entitlement
       description: |
         First asks the store about each purchase that has expired or was last checked a day ago, so that renewals and
-        refunds arrive. If the store is unreachable, the stored state is returned.
+        refunds arrive. The store is asked about a purchase at most every 5 minutes; if it is unreachable, the stored
+        state is returned.
       responses:
         '200':
           description: The entitlement.
@@ -487,7 +488,7 @@ components:
     EmailAddress:
       type: string
       maxLength: 254
-      description: Trimmed and converted to lower case by the server.
+      description: Converted to lower case by the server.
 
     CodeRequest:
       type: object
@@ -550,7 +551,8 @@ components:
         displayName:
           type: string
           maxLength: 40
-          description: Trimmed by the server. An empty string removes the name.
+          pattern: '^[^\x00]*$'
+          description: An empty string removes the name.
         latencyOffsetMs:
           $ref: '#/components/schemas/LatencyOffsetMs'
         defaultProfile:
@@ -604,6 +606,7 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+          pattern: '^[^\x00]*$'
           description: The title when the session was played, so that history outlives a deleted composition.
         profile:
           $ref: '#/components/schemas/PracticeProfile'
@@ -793,7 +796,7 @@ components:
           type: string
           minLength: 1
           maxLength: 40
-          description: Trimmed by the server, and not blank.
+          pattern: '^[^\x00]*$'
         bpm:
           type: integer
           minimum: 40

@@ -1,0 +1,87 @@
+// Command dev runs the server for development: with a local SMTP server, a fake store and CORS for the preview.
+// Anyone who reaches its port can read every sign-in code, so it must never hold real accounts.
+package main
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"flag"
+	"fmt"
+	"net"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"stickwise/server/dev/devconfig"
+	"stickwise/server/dev/devdb"
+	"stickwise/server/dev/mailbox"
+	"stickwise/server/internal/app"
+)
+
+func main() {
+	isTemporary := flag.Bool("temporary-database", false, "use a new database, and drop it on SIGINT or SIGTERM")
+	flag.Parse()
+	if err := run(*isTemporary); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run(isTemporary bool) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	if isTemporary {
+		database, err := devdb.CreateTemporary(ctx)
+		if err != nil {
+			return err
+		}
+		serveError := serveAPI(ctx, database.URL)
+		return errors.Join(serveError, database.Drop())
+	}
+	databaseURL, err := devdb.EnsureDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	return serveAPI(ctx, databaseURL)
+}
+
+func serveAPI(ctx context.Context, databaseURL string) error {
+	pool, err := pgxpool.New(ctx, databaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	inbox, err := mailbox.Start(printCode)
+	if err != nil {
+		return err
+	}
+	defer inbox.Close()
+
+	config, err := devconfig.New(pool, inbox)
+	if err != nil {
+		return err
+	}
+	instance, err := app.New(ctx, config)
+	if err != nil {
+		return err
+	}
+	instance.Handler = allowAnyOrigin(addMailRoute(instance.Handler, inbox))
+
+	// Every interface, so that a phone on the same network reaches the server.
+	listener, err := net.Listen("tcp", ":"+cmp.Or(os.Getenv("PORT"), "8080"))
+	if err != nil {
+		return fmt.Errorf("%w (set PORT to use another port)", err)
+	}
+	fmt.Printf("Stickwise API listening on port %d\n", listener.Addr().(*net.TCPAddr).Port)
+	return instance.Serve(ctx, listener)
+}
+
+// printCode writes to stderr, because scripts read the port from the only line on stdout.
+func printCode(message mailbox.Message) error {
+	_, err := fmt.Fprintf(os.Stderr, "Sign-in code for %s: %s\n", message.To, message.Code)
+	return err
+}
