@@ -1,3 +1,5 @@
+import { HISTORY_SCHEMA } from "./historySchema";
+
 const RECORD_SCHEMA = `
 CREATE TABLE key_values (
   owner_id TEXT NOT NULL,
@@ -77,4 +79,4 @@ CREATE INDEX sync_queue_by_state ON sync_queue (owner_id, error_code, kind);
 `;
 
 /** The script at index n migrates schema version n to n + 1. A released script never changes. */
-export const MIGRATIONS = [RECORD_SCHEMA];
+export const MIGRATIONS = [RECORD_SCHEMA + HISTORY_SCHEMA];

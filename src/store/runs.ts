@@ -1,6 +1,7 @@
 import { storeRun, storeRunCheckpoint } from "@/database/runs";
 import type { RunRecord } from "@/domain/progress/types";
 
+import { loadHistory } from "./historySlice";
 import { loadLessonProgress } from "./lessonProgressSlice";
 import { runOwnerTransaction, writeSyncedData } from "./ownerData";
 import type { AppThunk } from "./store";
@@ -8,7 +9,7 @@ import type { AppThunk } from "./store";
 /** Loads everything that is derived from practice sessions. */
 export function loadPractice(): AppThunk {
   return async (dispatch) => {
-    await dispatch(loadLessonProgress());
+    await Promise.all([dispatch(loadLessonProgress()), dispatch(loadHistory())]);
   };
 }
 

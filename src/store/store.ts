@@ -10,6 +10,7 @@ import { createEmitter, type Emitter } from "@/domain/events/emitter";
 import type { Services } from "@/services/services";
 
 import { accountSlice } from "./accountSlice";
+import { historySlice } from "./historySlice";
 import { lessonProgressSlice } from "./lessonProgressSlice";
 import { onboardingSlice } from "./onboardingSlice";
 import { settingsSlice } from "./settingsSlice";
@@ -17,6 +18,7 @@ import { syncSlice } from "./syncSlice";
 
 const rootReducer = combineSlices(
   accountSlice,
+  historySlice,
   lessonProgressSlice,
   onboardingSlice,
   settingsSlice,
