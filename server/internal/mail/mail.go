@@ -65,6 +65,9 @@ func NewSender(config Config) (*Sender, error) {
 	if !ok {
 		return nil, fmt.Errorf("SMTP security is %q, expected starttls, tls or none", config.Security)
 	}
+	if (config.Username == "") != (config.Password == "") {
+		return nil, errors.New("SMTP username and password must be set together")
+	}
 	options := []gomail.Option{securityOption, gomail.WithPort(config.Port)}
 	if config.Username != "" {
 		options = append(options,
