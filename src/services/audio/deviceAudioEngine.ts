@@ -63,7 +63,7 @@ export function createDeviceAudioEngine(clock: Clock): AudioEngine {
   function interruptOutput() {
     if (!output) return;
     output.stopReadings();
-    output.mixer.removeAllSounds();
+    output.mixer.stopAllSounds();
     // A failed suspension leaves a silent context running, which the next start accepts.
     suspension = Promise.allSettled([output.context.suspend()]);
     AudioManager.observeAudioInterruptions(false);

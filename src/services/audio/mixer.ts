@@ -12,6 +12,9 @@ const MASTER_GAIN = 0.35;
 /** Duration of the fade that ends a choked or stolen sound without a click. */
 const RELEASE_SEC = 0.02;
 
+/** The library never frees a source that is disconnected before it has rendered its end. */
+const REMOVAL_DELAY_SEC = 0.1;
+
 /** Every recording peaks near 0 dBFS; these gains balance the kit. */
 const SAMPLE_GAINS: Record<SampleName, number> = {
   kick: 1,
@@ -45,9 +48,9 @@ type Sound = {
 export type Mixer = {
   /** `startSec` is on the audio clock. A time in the past plays at once. */
   playSample(sample: SampleName, gain: number, startSec: number): void;
-  /** Removes the sounds that have not started. */
+  /** Stops the sounds that have not started. */
   cancelScheduledSounds(): void;
-  removeAllSounds(): void;
+  stopAllSounds(): void;
 };
 
 /** Decodes the samples and builds the audio graph: a source and a gain for each sound. */
@@ -66,14 +69,21 @@ export async function createMixer(context: BaseAudioContext): Promise<Mixer> {
   /** In order of creation. */
   const sounds = new Set<Sound>();
 
-  function removeSounds(predicate: (sound: Sound) => boolean) {
+  function removeEndedSounds(currentSec: number) {
     for (const sound of sounds) {
-      if (!predicate(sound)) continue;
+      if (currentSec < sound.endSec + REMOVAL_DELAY_SEC) continue;
       sounds.delete(sound);
-      sound.source.stop();
       sound.envelope.disconnect();
       // Frees the source's copy of the sample without waiting for garbage collection.
       sound.source.buffer = null;
+    }
+  }
+
+  function stopSoundsStartingAfter(timeSec: number) {
+    for (const sound of sounds) {
+      if (sound.startSec <= timeSec) continue;
+      sound.source.stop();
+      sound.endSec = Math.max(sound.startSec, context.currentTime);
     }
   }
 
@@ -113,15 +123,10 @@ export async function createMixer(context: BaseAudioContext): Promise<Mixer> {
       source.start(startSec);
       sounds.add({ sample, source, envelope, level, startSec, endSec: startSec + buffer.duration });
 
-      removeSounds((sound) => sound.endSec < currentSec);
+      removeEndedSounds(currentSec);
     },
-    cancelScheduledSounds() {
-      const currentSec = context.currentTime;
-      removeSounds((sound) => sound.startSec > currentSec);
-    },
-    removeAllSounds() {
-      removeSounds(() => true);
-    },
+    cancelScheduledSounds: () => stopSoundsStartingAfter(context.currentTime),
+    stopAllSounds: () => stopSoundsStartingAfter(-Infinity),
   };
 }
 
