@@ -8,17 +8,13 @@ import (
 	"errors"
 	"flag"
 	"fmt"
-	"net"
 	"os"
 	"os/signal"
 	"syscall"
 
-	"github.com/jackc/pgx/v5/pgxpool"
-
-	"stickwise/server/dev/devconfig"
 	"stickwise/server/dev/devdb"
+	"stickwise/server/dev/devserver"
 	"stickwise/server/dev/mailbox"
-	"stickwise/server/internal/app"
 )
 
 func main() {
@@ -50,34 +46,17 @@ func run(isTemporary bool) error {
 }
 
 func serveAPI(ctx context.Context, databaseURL string) error {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	server, err := devserver.Start(ctx, devserver.Options{
+		DatabaseURL: databaseURL,
+		// Every interface, so that a phone on the same network reaches the server.
+		ListenAddress: ":" + cmp.Or(os.Getenv("PORT"), "8080"),
+		OnMessage:     printCode,
+	})
 	if err != nil {
 		return err
 	}
-	defer pool.Close()
-	inbox, err := mailbox.Start(printCode)
-	if err != nil {
-		return err
-	}
-	defer inbox.Close()
-
-	config, err := devconfig.New(pool, inbox)
-	if err != nil {
-		return err
-	}
-	instance, err := app.New(ctx, config)
-	if err != nil {
-		return err
-	}
-	instance.Handler = allowAnyOrigin(addMailRoute(instance.Handler, inbox))
-
-	// Every interface, so that a phone on the same network reaches the server.
-	listener, err := net.Listen("tcp", ":"+cmp.Or(os.Getenv("PORT"), "8080"))
-	if err != nil {
-		return fmt.Errorf("%w (set PORT to use another port)", err)
-	}
-	fmt.Printf("Stickwise API listening on port %d\n", listener.Addr().(*net.TCPAddr).Port)
-	return instance.Serve(ctx, listener)
+	fmt.Printf("Stickwise API listening on port %d\n", server.Port)
+	return server.Wait()
 }
 
 // printCode writes to stderr, because scripts read the port from the only line on stdout.

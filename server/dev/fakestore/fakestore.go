@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"regexp"
 	"strconv"
+	"sync"
 	"time"
 
 	"stickwise/server/internal/api"
@@ -17,12 +18,16 @@ var (
 	errMalformed = fmt.Errorf("%w: expected fake:<purchaseId>:<productId>:<expiresAt epoch ms>", billing.ErrInvalidPurchase)
 )
 
-// NewVerifiers returns a verifier for each store that accepts the tokens of FormatToken and refuses all others.
-func NewVerifiers() map[api.Store]billing.Verifier {
-	return map[api.Store]billing.Verifier{
-		api.StoreApple:  verifier{api.StoreApple},
-		api.StoreGoogle: verifier{api.StoreGoogle},
-	}
+// Store accepts the tokens of FormatToken and refuses all others.
+type Store struct {
+	mutex           sync.Mutex
+	expiryOverrides map[string]time.Time
+	failure         error
+}
+
+// New returns a store without overrides.
+func New() *Store {
+	return &Store{expiryOverrides: map[string]time.Time{}}
 }
 
 // FormatToken returns the proof token of a fake purchase.
@@ -30,8 +35,40 @@ func FormatToken(purchaseID string, productID api.ProductID, expiresAt time.Time
 	return fmt.Sprintf("fake:%s:%s:%d", purchaseID, productID, expiresAt.UnixMilli())
 }
 
+// GetVerifiers returns a verifier for each real store.
+func (s *Store) GetVerifiers() map[api.Store]billing.Verifier {
+	return map[api.Store]billing.Verifier{
+		api.StoreApple:  verifier{s, api.StoreApple},
+		api.StoreGoogle: verifier{s, api.StoreGoogle},
+	}
+}
+
+// SetExpiry overrides the expiry in the purchase's token, as a renewal or a lapse does.
+func (s *Store) SetExpiry(purchaseID string, expiresAt time.Time) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.expiryOverrides[purchaseID] = expiresAt
+}
+
+// SetFailure makes every query return failure, until it is set to nil.
+func (s *Store) SetFailure(failure error) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.failure = failure
+}
+
+func (s *Store) applyOverrides(purchase billing.Purchase) (billing.Purchase, error) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if expiresAt, ok := s.expiryOverrides[purchase.ID]; ok {
+		purchase.ExpiresAt = &expiresAt
+	}
+	return purchase, s.failure
+}
+
 type verifier struct {
-	store api.Store
+	store *Store
+	name  api.Store
 }
 
 func (v verifier) VerifyToken(_ context.Context, token string) (billing.Purchase, error) {
@@ -44,17 +81,16 @@ func (v verifier) VerifyToken(_ context.Context, token string) (billing.Purchase
 	if err != nil || !productID.Valid() {
 		return billing.Purchase{}, errMalformed
 	}
-	return billing.Purchase{
-		Store:     v.store,
+	return v.store.applyOverrides(billing.Purchase{
+		Store:     v.name,
 		ID:        match[1],
 		ProductID: productID,
 		IsActive:  true,
 		IsSandbox: true,
 		ExpiresAt: new(time.UnixMilli(expiresAtMs)),
-	}, nil
+	})
 }
 
-// RefreshPurchase reports no change: a fake purchase changes only when a new token is submitted for it.
-func (verifier) RefreshPurchase(_ context.Context, stored billing.Purchase) (billing.Purchase, error) {
-	return stored, nil
+func (v verifier) RefreshPurchase(_ context.Context, stored billing.Purchase) (billing.Purchase, error) {
+	return v.store.applyOverrides(stored)
 }

@@ -2,20 +2,15 @@
 package mailbox
 
 import (
-	"context"
-	"fmt"
 	"io"
 	"net"
 	"strings"
 	"sync"
-	"time"
 
 	"github.com/emersion/go-smtp"
 
 	"stickwise/server/internal/mail"
 )
-
-const pollInterval = 2 * time.Millisecond
 
 // Mailbox receives mail for every address.
 type Mailbox struct {
@@ -26,7 +21,7 @@ type Mailbox struct {
 	messagesByRecipient map[string][]Message
 }
 
-// Start listens on a free loopback port. It calls onMessage after it stores a message,
+// Start listens on a free loopback port. It calls the optional onMessage after it stores a message,
 // and reports the error of onMessage to the sender.
 func Start(onMessage func(Message) error) (*Mailbox, error) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
@@ -65,20 +60,6 @@ func (m *Mailbox) ListMessages(recipient string) []Message {
 	return append([]Message{}, m.messagesByRecipient[strings.ToLower(strings.TrimSpace(recipient))]...)
 }
 
-// WaitForMessage returns the message at index in the recipient's list, as soon as it has arrived.
-func (m *Mailbox) WaitForMessage(ctx context.Context, recipient string, index int) (Message, error) {
-	for {
-		if messages := m.ListMessages(recipient); index < len(messages) {
-			return messages[index], nil
-		}
-		select {
-		case <-ctx.Done():
-			return Message{}, fmt.Errorf("wait for message %d to %s: %w", index, recipient, ctx.Err())
-		case <-time.After(pollInterval):
-		}
-	}
-}
-
 func (m *Mailbox) addMessage(message Message) {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
@@ -102,6 +83,9 @@ func (s *session) Data(content io.Reader) error {
 		return err
 	}
 	s.mailbox.addMessage(message)
+	if s.mailbox.onMessage == nil {
+		return nil
+	}
 	return s.mailbox.onMessage(message)
 }
 
