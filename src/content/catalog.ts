@@ -1,9 +1,25 @@
 import { parseSteps } from "@/domain/lesson/stepNotation";
 
+import { BACKBEATS_COURSE } from "./courses/backbeats";
+import { BOSSA_COURSE } from "./courses/bossa";
+import { FILLS_COURSE } from "./courses/fills";
+import { HANDS_COURSE } from "./courses/hands";
+import { HI_HAT_COURSE } from "./courses/hiHat";
+import { KICK_COURSE } from "./courses/kick";
 import { PULSE_COURSE } from "./courses/pulse";
+import { THREES_COURSE } from "./courses/threes";
 import type { CatalogCourse, CatalogLesson, CourseSource, LessonSource } from "./types";
 
-const COURSE_SOURCES: CourseSource[] = [PULSE_COURSE];
+const COURSE_SOURCES: CourseSource[] = [
+  PULSE_COURSE,
+  BACKBEATS_COURSE,
+  HANDS_COURSE,
+  HI_HAT_COURSE,
+  KICK_COURSE,
+  THREES_COURSE,
+  BOSSA_COURSE,
+  FILLS_COURSE,
+];
 
 /** The count of lessons at the start of the first course that need no subscription. */
 export const FREE_LESSON_COUNT = 5;

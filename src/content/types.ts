@@ -1,38 +1,13 @@
 import type { TimeSignature } from "@/domain/lesson/meter";
 import type { Course, Lesson } from "@/domain/lesson/types";
-import type { DrumVoice } from "@/domain/lesson/voices";
-
-/** Anything on the staff that a learner must be taught to read. */
-export type SymbolId =
-  | DrumVoice
-  | TimeSignature
-  | "staff"
-  | "quarterNote"
-  | "eighthNotes"
-  | "eighthFlag"
-  | "sixteenthNotes"
-  | "sixteenthFlag"
-  | "dot"
-  | "triplet"
-  | "tripletBracket"
-  | "wholeRest"
-  | "halfRest"
-  | "quarterRest"
-  | "eighthRest"
-  | "sixteenthRest"
-  | "dottedRest"
-  | "sharedStem"
-  | "sticking"
-  | "accent"
-  | "ghost"
-  | "closedSign";
+import type { NotationSymbol } from "@/domain/notation/symbols";
 
 type Introduction = {
   idea: string;
   counting: string;
   mistake: string;
   /** The symbols that no earlier lesson of the catalog shows. */
-  newSymbols?: SymbolId[];
+  newSymbols?: NotationSymbol[];
 };
 
 /** A lesson as a teacher writes it. See docs/lessons.md. */

@@ -17,7 +17,7 @@ export const PULSE_COURSE: CourseSource = {
         "Say “1, 2, 3, 4” out loud, one number for each click. Bars 4 and 8 end with a silent beat: say the 4, but don’t play it.",
       mistake:
         "Waiting to hear the click before you move makes you late. Keep the stick swinging, so that it lands with the click.",
-      newSymbols: ["staff", "4/4", "snare", "quarterNote", "quarterRest", "sticking"],
+      newSymbols: ["percussionClef", "4/4", "snare", "quarterNote", "quarterRest", "sticking"],
       steps: `
         snare | r r r r | r r r r | l l l l | l l l . |
 
@@ -47,11 +47,11 @@ export const PULSE_COURSE: CourseSource = {
       focus: "hi-hat with snare",
       bpm: 80,
       previewBar: 2,
-      idea: "Your right hand crosses over to the hi-hat and plays every beat. Your left joins it on the snare on 2 and 4. Hold the hi-hat shut with your left foot.",
+      idea: "Your right hand crosses over to the hi-hat and plays every beat. Your left joins it on the snare on 2 and 4. Two notes on one stem are played together.",
       counting: "Count “1, 2, 3, 4” and think “right, both, right, both”.",
       mistake:
         "If you hear “fl-am”, one stick landed first. Lift both to the same height and drop them as one.",
-      newSymbols: ["hhClosed", "sharedStem"],
+      newSymbols: ["hhClosed"],
       steps: `
         hhClosed | x x x x | x x x x | x x x x | x x x x |
         snare    |         | . x . x | . x . x | . x x x |

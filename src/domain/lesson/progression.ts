@@ -24,6 +24,28 @@ export function isCourseFinished(course: Course, progressByLesson: ProgressByLes
   return countPassedLessons(course, progressByLesson) === course.lessonIds.length;
 }
 
+export function countStars(
+  lessonIds: readonly string[],
+  progressByLesson: ProgressByLesson,
+): number {
+  return lessonIds.reduce(
+    (total, lessonId) => total + (progressByLesson[lessonId]?.bestStars ?? 0),
+    0,
+  );
+}
+
+/** Returns the passed lesson with the lowest best accuracy, among those that can be played. */
+export function getReviewLesson<Item extends Lesson>(
+  lessons: readonly Item[],
+  progressByLesson: ProgressByLesson,
+  isPro: boolean,
+): Item | undefined {
+  const getBestAccuracy = (lesson: Lesson) => progressByLesson[lesson.id]?.bestAccuracy ?? 0;
+  return lessons
+    .filter((lesson) => isPassed(lesson.id, progressByLesson) && !isProLocked(lesson, isPro))
+    .sort((first, second) => getBestAccuracy(first) - getBestAccuracy(second))[0];
+}
+
 /**
  * Returns the lesson to offer next: the first unlocked one from the last played lesson onwards,
  * wrapping around the end of `lessons`. It is Pro-locked only when no other is left, and
