@@ -1,4 +1,5 @@
-import type { Unsubscribe } from "@/domain/events/emitter";
+import { createEmitter, type Unsubscribe } from "@/domain/events/emitter";
+import { createObservable, isShallowEqual } from "@/domain/run/observable";
 
 export type AudioRouteKind = "speaker" | "wired" | "usb" | "bluetooth" | "other";
 
@@ -22,4 +23,21 @@ export interface AudioRouteMonitor {
 
 export function getRouteId({ kind, name }: AudioRoute): string {
   return `${kind}:${name}`;
+}
+
+export function createAudioRouteMonitor(
+  initialRoute: AudioRoute,
+): AudioRouteMonitor & { setRoute(route: AudioRoute): void } {
+  const route = createObservable(initialRoute, isShallowEqual);
+  const deviceChanges = createEmitter();
+  return {
+    getRoute: route.getSnapshot,
+    subscribe: route.subscribe,
+    subscribeToDeviceChanges: deviceChanges.subscribe,
+    setRoute(nextRoute) {
+      const hasDeviceChanged = getRouteId(nextRoute) !== getRouteId(route.getSnapshot());
+      route.setSnapshot(nextRoute);
+      if (hasDeviceChanged) deviceChanges.emit();
+    },
+  };
 }
