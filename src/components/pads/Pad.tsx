@@ -1,0 +1,108 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+
+import { NoteheadIcon } from "@/components/staff";
+import { Text } from "@/components/ui";
+import type { Emitter } from "@/domain/events/emitter";
+import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
+import { applyOpacity, type ColorName, motion, radii, spacing, useTheme } from "@/theme";
+
+import type { PadFrame } from "./padLayout";
+
+const PAD_COLORS: Record<DrumVoice, ColorName> = {
+  kick: "flame",
+  snare: "primary",
+  rimshot: "primary",
+  crossStick: "primary",
+  hhClosed: "brassText",
+  hhOpen: "brassText",
+  hhPedal: "brassText",
+  tom1: "extra",
+  tom2: "extra",
+  floorTom: "extra",
+  crash: "brassText",
+  ride: "brassText",
+  rideBell: "brassText",
+};
+
+const FILL_OPACITY = 0.14;
+const FLASH_OPACITY = 0.55;
+const MIN_LARGE_LABEL_WIDTH = 150;
+const MIN_NOTEHEAD_HEIGHT = 84;
+
+type PadProps = {
+  frame: PadFrame;
+  /** Emits the voice of every hit on any pad. */
+  hits: Emitter<DrumVoice>;
+  /** Called by a screen reader. Touches are handled by `Pads`. */
+  onActivate: () => void;
+};
+
+export function Pad({ frame: { voice, ...bounds }, hits, onActivate }: PadProps) {
+  const { colors } = useTheme();
+  const color = colors[PAD_COLORS[voice]];
+  const flashOpacity = useSharedValue(0);
+  const flashStyle = useAnimatedStyle(() => ({ opacity: flashOpacity.get() }));
+
+  useEffect(
+    () =>
+      hits.subscribe((hitVoice) => {
+        if (hitVoice !== voice) return;
+        flashOpacity.set(FLASH_OPACITY);
+        // Nothing moves, and skipping the fade would remove the only visible feedback.
+        flashOpacity.set(
+          withTiming(0, { duration: motion.normalMs, reduceMotion: ReduceMotion.Never }),
+        );
+      }),
+    [hits, voice, flashOpacity],
+  );
+
+  return (
+    <View
+      accessible
+      role="button"
+      aria-label={`${VOICE_LABELS[voice]} pad`}
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={onActivate}
+      style={[styles.frame, bounds]}
+    >
+      <View
+        style={[
+          styles.pad,
+          { borderColor: color, backgroundColor: applyOpacity(color, FILL_OPACITY) },
+        ]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: color }, flashStyle]} />
+        {bounds.height >= MIN_NOTEHEAD_HEIGHT && (
+          <NoteheadIcon voice={voice} size={22} color={color} />
+        )}
+        <Text
+          variant={bounds.width >= MIN_LARGE_LABEL_WIDTH ? "titleSmall" : "label"}
+          align="center"
+          numberOfLines={2}
+          adjustsFontSizeToFit
+        >
+          {VOICE_LABELS[voice]}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: "absolute", padding: spacing.xs },
+  pad: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.xl,
+    borderWidth: 2,
+    overflow: "hidden",
+  },
+});
