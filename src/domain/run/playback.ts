@@ -13,6 +13,7 @@ import {
   getBarIndex,
   getBarNumber,
   getNearestBarIndex,
+  getPositionBars,
   type Timeline,
 } from "./timeline";
 
@@ -90,7 +91,7 @@ export function startPlayback(
     if (pattern.bpm === bpm && pattern.timeSig === timeSig && pattern.bars === bars) return;
 
     // The new timeline has the old one's musical position at `scheduledUntilMs`.
-    const elapsedBars = (scheduledUntilMs - timeline.startTimeMs) / timeline.barDurationMs;
+    const elapsedBars = getPositionBars(timeline, scheduledUntilMs);
     const positionBars = isLooping ? elapsedBars % countBars(timeline.range) : elapsedBars;
     const next = createPatternTimeline();
     timeline = { ...next, startTimeMs: scheduledUntilMs - positionBars * next.barDurationMs };

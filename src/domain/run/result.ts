@@ -1,8 +1,7 @@
-import { DateTime } from "luxon";
-
 import type { DrumTiming, ExtraHit, GradeCounts, GradedNote, HitEvent } from "../grading/types";
 import type { Lesson } from "../lesson/types";
 import type { VoiceSubstitutes } from "../lesson/voices";
+import { getLocalDate } from "../progress/dates";
 import type { RunRecord } from "../progress/types";
 import { getPlayedBpm } from "./tempo";
 import type { RunOptions } from "./types";
@@ -92,9 +91,7 @@ export function createRunRecord(lesson: Lesson, result: RunResult): RunRecord | 
           (_, index) => loop.firstBar + index,
         ),
       startedAt: new Date(result.startedAtEpochMs).toISOString(),
-      localDate: DateTime.fromMillis(result.startedAtEpochMs).toFormat("yyyy-MM-dd", {
-        locale: "en",
-      }),
+      localDate: getLocalDate(result.startedAtEpochMs),
       durationSec: result.durationSec,
       accuracy: result.accuracy,
       counts: result.counts,

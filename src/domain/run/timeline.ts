@@ -61,10 +61,14 @@ export function getBarTimeMs(timeline: Timeline, barIndex: number): number {
   return timeline.startTimeMs + (barIndex - timeline.startBarIndex) * timeline.barDurationMs;
 }
 
+/** Returns the bar index at `timeMs`, with the elapsed fraction of that bar. */
+export function getPositionBars(timeline: Timeline, timeMs: number): number {
+  return timeline.startBarIndex + (timeMs - timeline.startTimeMs) / timeline.barDurationMs;
+}
+
 /** Returns an index below `startBarIndex` in the count-in, and from `endBarIndex` after the end. */
 export function getBarIndex(timeline: Timeline, timeMs: number): number {
-  const elapsedMs = timeMs - timeline.startTimeMs + BARLINE_TOLERANCE_MS;
-  return timeline.startBarIndex + Math.floor(elapsedMs / timeline.barDurationMs);
+  return Math.floor(getPositionBars(timeline, timeMs + BARLINE_TOLERANCE_MS));
 }
 
 /** Returns the index of the played bar that is closest to `timeMs`. */
