@@ -1,20 +1,19 @@
-import { Card, Chip, Column, Row, Text } from "@/components/ui";
-
 import { FAKE_ROUTES, type FakeAudioRoute } from "../audioRoute/fakeAudioRoute";
+import { MenuSection } from "../menu/MenuSection";
 import type { ScriptedKit } from "./scriptedKit";
 
-type KitMenuSectionProps = { kit: ScriptedKit; audioRoute: FakeAudioRoute };
+type KitMenuProps = { kit: ScriptedKit; audioRoute: FakeAudioRoute };
 
-function listActionGroups({ kit, audioRoute }: KitMenuSectionProps) {
+function listActionGroups({ kit, audioRoute }: KitMenuProps) {
   return {
-    Connection: {
+    "Scripted kit": {
       "Plug in and connect": () => kit.connect(),
       "Plug in": () => kit.plugIn(),
       "Unknown brand": () => kit.plugIn({ name: "USB MIDI Interface" }),
       "Bluetooth kit": () => kit.plugIn({ name: "Alesis Nitro Max", transport: "bluetooth" }),
       Unplug: kit.unplug,
     },
-    Failures: {
+    "Kit failures": {
       "Bluetooth off": () => kit.setScanFailure("bluetoothOff"),
       "Permission denied": () => kit.setScanFailure("permissionDenied"),
       "Connection fails": () => kit.setConnectionFailing(true),
@@ -48,21 +47,12 @@ function listActionGroups({ kit, audioRoute }: KitMenuSectionProps) {
   };
 }
 
-export function KitMenuSection(props: KitMenuSectionProps) {
-  return (
-    <Card title="Scripted kit">
-      {Object.entries(listActionGroups(props)).map(([title, actions]) => (
-        <Column key={title}>
-          <Text variant="overline" color="muted">
-            {title}
-          </Text>
-          <Row gap="xs" isWrapping>
-            {Object.entries<() => void>(actions).map(([label, action]) => (
-              <Chip key={label} label={label} onPress={action} />
-            ))}
-          </Row>
-        </Column>
-      ))}
-    </Card>
-  );
+export function KitMenu(props: KitMenuProps) {
+  return Object.entries(listActionGroups(props)).map(([title, group]) => (
+    <MenuSection
+      key={title}
+      title={title}
+      actions={Object.entries<() => void>(group).map(([label, onPress]) => ({ label, onPress }))}
+    />
+  ));
 }
