@@ -2,15 +2,30 @@ import { AxiosError } from "axios";
 
 import { createEmitter } from "@/domain/events/emitter";
 import type { Network } from "@/services/network";
+import { createMemoryServer, type MemoryServer } from "@dev/memoryServer";
 
-export type FakeNetwork = Network & { setOnline(isOnline: boolean): void };
+type StubbedResponse = { path: string; status: number; data?: unknown };
 
-export function createFakeNetwork(): FakeNetwork {
+export type FakeNetwork = Network & {
+  server: MemoryServer;
+  setOnline(isOnline: boolean): void;
+  /** Answers the requests whose URL starts with `path`, until it is called with null. */
+  stubResponse(response: StubbedResponse | null): void;
+};
+
+/** Pass one `server` to two networks to connect two devices. */
+export function createFakeNetwork(server = createMemoryServer()): FakeNetwork {
   const changes = createEmitter<boolean>();
   let isOnline = true;
+  let stub: StubbedResponse | null = null;
   return {
-    sendRequest: () => Promise.reject(new AxiosError("Network Error", AxiosError.ERR_NETWORK)),
-    openSocket: () => () => {},
+    server,
+    async sendRequest(config) {
+      if (!isOnline) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+      if (!stub || !config.url?.startsWith(stub.path)) return server.sendRequest(config);
+      return { status: stub.status, data: stub.data, statusText: "", headers: {}, config };
+    },
+    openSocket: server.openSocket,
     subscribe(listener) {
       listener(isOnline);
       return changes.subscribe(listener);
@@ -18,6 +33,9 @@ export function createFakeNetwork(): FakeNetwork {
     setOnline(value) {
       isOnline = value;
       changes.emit(value);
+    },
+    stubResponse(response) {
+      stub = response;
     },
   };
 }

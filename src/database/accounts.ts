@@ -1,7 +1,7 @@
 import { GUEST_OWNER_ID } from "@/domain/account/types";
 
 import type { Sql } from "./database";
-import { defineStoredValue } from "./keyValues";
+import { defineStoredValue, DEVICE_OWNER_ID } from "./keyValues";
 import { enqueueLessonProgress, listLessonProgress, mergeLessonProgress } from "./lessonProgress";
 import { storedAccountSettings } from "./profile";
 import { enqueueRecord } from "./syncQueue";
@@ -38,17 +38,22 @@ export async function mergeGuestData(sql: Sql, userId: string): Promise<void> {
   await eraseOwnerData(sql, GUEST_OWNER_ID);
 }
 
-/** Returns the ids that `email` has had on this device. A recreated account has a new id. */
-export async function listUserIds(sql: Sql, email: string): Promise<string[]> {
-  const rows = await sql.query<{ id: string }>(
-    "SELECT owner_id AS id FROM key_values WHERE key = 'user' AND json ->> 'email' = ?",
-    [email],
+/**
+ * Erases the account's data, and that of any earlier account with its email address, and makes the
+ * guest the current owner.
+ */
+export async function eraseAccount(sql: Sql, userId: string): Promise<void> {
+  const users = await sql.query<{ id: string }>(
+    `WITH users AS (SELECT owner_id AS id, json ->> 'email' AS email FROM key_values WHERE key = 'user')
+     SELECT id FROM users WHERE email = (SELECT email FROM users WHERE id = ?)`,
+    [userId],
   );
-  return rows.map((row) => row.id);
+  for (const { id } of users) await eraseOwnerData(sql, id);
+  await storedCurrentOwnerId.write(sql, DEVICE_OWNER_ID, GUEST_OWNER_ID);
 }
 
 /** Deletes the owner's rows from every table that has an `owner_id` column. */
-export async function eraseOwnerData(sql: Sql, ownerId: string): Promise<void> {
+async function eraseOwnerData(sql: Sql, ownerId: string): Promise<void> {
   const tables = await sql.query<{ name: string }>(
     `SELECT tables.name FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
      WHERE tables.type = 'table' AND columns.name = 'owner_id'`,

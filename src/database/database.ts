@@ -1,3 +1,4 @@
+import { createTaskQueue } from "@/domain/events/taskQueue";
 import type { SqlDriver } from "@/services/sqlite";
 
 import { MIGRATIONS } from "./migrations";
@@ -15,13 +16,9 @@ export interface Database {
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   await driver.runScript("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;");
-  let lastTransaction: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   const database: Database = {
-    runTransaction(task) {
-      const result = lastTransaction.then(() => runAtomically(driver, task));
-      lastTransaction = Promise.allSettled([result]);
-      return result;
-    },
+    runTransaction: (task) => enqueueTask(() => runAtomically(driver, task)),
   };
   await database.runTransaction(applyMigrations);
   return database;

@@ -5,6 +5,8 @@ import type { Sql } from "./database";
 import { defineStoredValue } from "./keyValues";
 import { enqueueRecord, listPendingEntries } from "./syncQueue";
 
+type ServerProfile = Omit<User, "displayName"> & AccountSettings & { displayName?: string };
+
 /** Null for the guest. */
 export const storedUser = defineStoredValue<User | null>("user", null);
 
@@ -34,9 +36,9 @@ export async function updateProfile(sql: Sql, ownerId: string, update: ProfileUp
 }
 
 /** Stores the server's profile, keeping the local changes that are still queued. */
-export async function adoptServerProfile(sql: Sql, profile: User & AccountSettings) {
-  const { latencyOffsetMs, defaultProfile, ...user } = profile;
-  await storedUser.write(sql, user.id, user);
+export async function adoptServerProfile(sql: Sql, profile: ServerProfile) {
+  const { latencyOffsetMs, defaultProfile, displayName = "", ...user } = profile;
+  await storedUser.write(sql, user.id, { ...user, displayName });
   await storedAccountSettings.write(sql, user.id, { latencyOffsetMs, defaultProfile });
   for (const { record } of await listPendingEntries(sql, user.id, "profile")) {
     await applyUpdate(sql, user.id, record);

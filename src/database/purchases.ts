@@ -1,27 +1,18 @@
-import type { AccountEntitlement, PurchaseProof } from "@/domain/account/types";
+import type { Entitlement, PurchaseProof } from "@/domain/entitlement/entitlement";
 
 import type { Sql } from "./database";
+import { storedEntitlement } from "./entitlements";
 import { defineStoredValue } from "./keyValues";
 import { enqueueRecord } from "./syncQueue";
-
-/** `checkedAt` is the device's time when the server reported the entitlement. */
-type EntitlementCheck = AccountEntitlement & { checkedAt: string };
-
-/** Null for the guest. */
-export const storedAccountEntitlement = defineStoredValue<EntitlementCheck | null>(
-  "accountEntitlement",
-  null,
-);
 
 /** The server's error code for the account's latest purchase proof; null if it was accepted. */
 export const storedPurchaseRefusal = defineStoredValue<string | null>("purchaseRefusal", null);
 
-export function storeAccountEntitlement(sql: Sql, userId: string, entitlement: AccountEntitlement) {
-  const checkedAt = new Date().toISOString();
-  return storedAccountEntitlement.write(sql, userId, { ...entitlement, checkedAt });
+export function storeAccountEntitlement(sql: Sql, userId: string, entitlement: Entitlement) {
+  return storedEntitlement.write(sql, userId, { ...entitlement, checkedAtMs: Date.now() });
 }
 
-/** A proof queued for the guest moves to the account that signs in next. */
+/** Replaces the same store's earlier proof. The guest's proof moves to the account at sign-in. */
 export function enqueuePurchaseProof(sql: Sql, ownerId: string, proof: PurchaseProof) {
-  return enqueueRecord(sql, ownerId, { kind: "purchase", recordId: proof.token, record: proof });
+  return enqueueRecord(sql, ownerId, { kind: "purchase", recordId: proof.store, record: proof });
 }

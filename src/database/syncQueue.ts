@@ -1,5 +1,7 @@
-import type { ProfileUpdate, PurchaseProof } from "@/domain/account/types";
+import type { Refusal } from "@/domain/account/refusal";
+import type { ProfileUpdate } from "@/domain/account/types";
 import type { Composition } from "@/domain/composition/types";
+import type { PurchaseProof } from "@/domain/entitlement/entitlement";
 import type { LessonProgress, PracticeSession } from "@/domain/progress/types";
 import type { AccountSettings } from "@/domain/settings/settings";
 
@@ -14,20 +16,19 @@ export type QueuedRecords = {
   purchase: PurchaseProof;
 };
 
-export type RecordKind = keyof QueuedRecords;
+type RecordKind = keyof QueuedRecords;
 
 export type QueueEntry<Kind extends RecordKind = RecordKind> = {
   sequence: number;
   record: QueuedRecords[Kind];
 };
 
-/** The server's error code for a write that it refused, and the field that it named. */
-export type Refusal = { code: string; field?: string };
-
 export type QueueCounts = { pendingCount: number; refusedCount: number };
 
 /** Counting stops here, so that a long queue does not slow start-up or saving. */
 export const MAX_QUEUE_COUNT = 100;
+
+const NO_LIMIT = -1;
 
 /** Queues `record`, in place of any earlier write to the same record. */
 export function enqueueRecord<Kind extends RecordKind>(
@@ -43,19 +44,36 @@ export function enqueueRecord<Kind extends RecordKind>(
   ]);
 }
 
-/** Returns the oldest entries that were not refused. A negative `limit` returns them all. */
-export async function listPendingEntries<Kind extends RecordKind>(
+async function listEntries<Kind extends RecordKind>(
   sql: Sql,
   ownerId: string,
-  kind: Kind,
-  limit = -1,
+  filter: { kind: Kind; errorCode: string | null; limit?: number },
 ): Promise<QueueEntry<Kind>[]> {
   const rows = await sql.query<{ sequence: number; json: string }>(
     `SELECT sequence, json FROM sync_queue
-     WHERE owner_id = ? AND error_code IS NULL AND kind = ? ORDER BY sequence LIMIT ?`,
-    [ownerId, kind, limit],
+     WHERE owner_id = ? AND error_code IS ? AND kind = ? ORDER BY sequence LIMIT ?`,
+    [ownerId, filter.errorCode, filter.kind, filter.limit ?? NO_LIMIT],
   );
   return rows.map(({ sequence, json }) => ({ sequence, record: JSON.parse(json) }));
+}
+
+/** Returns the entries that were not refused, oldest first. */
+export function listPendingEntries<Kind extends RecordKind>(
+  sql: Sql,
+  ownerId: string,
+  kind: Kind,
+  limit?: number,
+) {
+  return listEntries(sql, ownerId, { kind, errorCode: null, limit });
+}
+
+export function listRefusedEntries<Kind extends RecordKind>(
+  sql: Sql,
+  ownerId: string,
+  kind: Kind,
+  errorCode: string,
+) {
+  return listEntries(sql, ownerId, { kind, errorCode });
 }
 
 export function acknowledgeEntries(sql: Sql, entries: QueueEntry[]): Promise<void> {
@@ -64,7 +82,7 @@ export function acknowledgeEntries(sql: Sql, entries: QueueEntry[]): Promise<voi
   ]);
 }
 
-/** Keeps `entry` in the queue, but skips it until `retryRefusedEntries`. */
+/** Keeps `entry` in the queue, but no longer as pending. */
 export function refuseEntry(sql: Sql, entry: QueueEntry, refusal: Refusal): Promise<void> {
   return sql.run("UPDATE sync_queue SET error_code = ?, error_field = ? WHERE sequence = ?", [
     refusal.code,
@@ -73,12 +91,12 @@ export function refuseEntry(sql: Sql, entry: QueueEntry, refusal: Refusal): Prom
   ]);
 }
 
-/** Makes the entries refused with `errorCode` pending again; without a code, all refused entries. */
-export function retryRefusedEntries(sql: Sql, ownerId: string, errorCode?: string): Promise<void> {
+/** Makes every refused entry pending again. */
+export function clearRefusals(sql: Sql, ownerId: string): Promise<void> {
   return sql.run(
     `UPDATE sync_queue SET error_code = NULL, error_field = NULL
-     WHERE owner_id = ? AND error_code = coalesce(?, error_code)`,
-    [ownerId, errorCode ?? null],
+     WHERE owner_id = ? AND error_code IS NOT NULL`,
+    [ownerId],
   );
 }
 

@@ -28,9 +28,13 @@ export const accountSlice = createSlice({
     selectUser: (state) => state.user,
     selectOwnerId: (state) => state.user?.id ?? GUEST_OWNER_ID,
     selectIsSessionExpired: (state) => state.isSessionExpired,
+    /** Null for the guest, and while the session is expired. */
+    selectAuthenticatedUserId: (state) =>
+      state.user && !state.isSessionExpired ? state.user.id : null,
   },
 });
 
 export const { ownerChanged, userLoaded, sessionExpired } = accountSlice.actions;
 
-export const { selectUser, selectOwnerId, selectIsSessionExpired } = accountSlice.selectors;
+export const { selectUser, selectOwnerId, selectIsSessionExpired, selectAuthenticatedUserId } =
+  accountSlice.selectors;

@@ -1,5 +1,5 @@
 import { enqueuePurchaseProof } from "@/database/purchases";
-import type { PurchaseProof } from "@/domain/account/types";
+import type { PurchaseProof } from "@/domain/entitlement/entitlement";
 
 import { writeSyncedData } from "./ownerData";
 import type { AppThunk } from "./store";

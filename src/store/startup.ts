@@ -4,6 +4,9 @@ import { storedUser } from "@/database/profile";
 import { recoverRunCheckpoints } from "@/database/runs";
 
 import { ownerChanged } from "./accountSlice";
+import { loadCompositions } from "./compositionsSlice";
+import { loadEntitlement } from "./entitlementSlice";
+import { loadKitData } from "./kitSlice";
 import { loadOnboarding } from "./onboardingSlice";
 import { loadQueueCounts } from "./ownerData";
 import { loadPractice } from "./runs";
@@ -23,6 +26,8 @@ export function loadCurrentOwner(): AppThunk {
     await Promise.all([
       dispatch(loadSettings()),
       dispatch(loadPractice()),
+      dispatch(loadCompositions()),
+      dispatch(loadEntitlement()),
       dispatch(loadQueueCounts()),
     ]);
   };
@@ -32,6 +37,10 @@ export function loadStartupData(): AppThunk {
   return async (dispatch, _getState, { database }) => {
     // On a full disk the app still opens, and the checkpoints stay for the next launch.
     await Promise.allSettled([database.runTransaction(recoverRunCheckpoints)]);
-    await Promise.all([dispatch(loadOnboarding()), dispatch(loadCurrentOwner())]);
+    await Promise.all([
+      dispatch(loadOnboarding()),
+      dispatch(loadKitData()),
+      dispatch(loadCurrentOwner()),
+    ]);
   };
 }

@@ -7,10 +7,14 @@ import {
 
 import type { Database } from "@/database/database";
 import { createEmitter, type Emitter } from "@/domain/events/emitter";
+import { createTaskQueue, type TaskQueue } from "@/domain/events/taskQueue";
 import type { Services } from "@/services/services";
 
 import { accountSlice } from "./accountSlice";
+import { compositionsSlice } from "./compositionsSlice";
+import { entitlementSlice } from "./entitlementSlice";
 import { historySlice } from "./historySlice";
+import { kitSlice } from "./kitSlice";
 import { lessonProgressSlice } from "./lessonProgressSlice";
 import { onboardingSlice } from "./onboardingSlice";
 import { settingsSlice } from "./settingsSlice";
@@ -18,7 +22,10 @@ import { syncSlice } from "./syncSlice";
 
 const rootReducer = combineSlices(
   accountSlice,
+  compositionsSlice,
+  entitlementSlice,
   historySlice,
+  kitSlice,
   lessonProgressSlice,
   onboardingSlice,
   settingsSlice,
@@ -27,11 +34,19 @@ const rootReducer = combineSlices(
 
 type StoreDependencies = { services: Services; database: Database };
 
-/** `syncRequests` emits after each write that the server should receive. */
-type ThunkExtra = StoreDependencies & { syncRequests: Emitter<void> };
+type ThunkExtra = StoreDependencies & {
+  /** Emits whenever a sync pass is due, such as after a write that the server should receive. */
+  syncRequests: Emitter<void>;
+  /** Serializes sign-in, sign-out, expiry and deletion, which span the token store and database. */
+  enqueueAccountChange: TaskQueue;
+};
 
 export function createStore(dependencies: StoreDependencies) {
-  const extraArgument: ThunkExtra = { ...dependencies, syncRequests: createEmitter() };
+  const extraArgument: ThunkExtra = {
+    ...dependencies,
+    syncRequests: createEmitter(),
+    enqueueAccountChange: createTaskQueue(),
+  };
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

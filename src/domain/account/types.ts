@@ -12,14 +12,3 @@ export type ProfileUpdate = Partial<AccountSettings & Pick<User, "displayName">>
 
 /** One sign-in on this device. `userId` ties `token` to the only data that it may upload. */
 export type AuthSession = { userId: string; token: string };
-
-/** `token` is StoreKit's signed transaction, or Google Play's purchase token. */
-export type PurchaseProof = { store: "apple" | "google"; token: string };
-
-/** The optional fields describe the account's latest purchase, and are absent without one. */
-export type AccountEntitlement = {
-  pro: boolean;
-  expiresAt?: string;
-  source?: PurchaseProof["store"];
-  productId?: string;
-};

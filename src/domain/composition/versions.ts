@@ -1,0 +1,58 @@
+import type { Composition, CompositionContent } from "./types";
+
+/** In Unicode code points. */
+export const MAX_NAME_LENGTH = 40;
+
+const COPY_SUFFIX = " copy";
+
+/** Edits to the composition `id`, which need not be saved yet. */
+export type CompositionDraft = {
+  id: string;
+  content: CompositionContent;
+  /** The saved content that the edits started from. Absent for a new composition. */
+  baseContent?: CompositionContent;
+};
+
+export function getContent(composition: CompositionContent): CompositionContent {
+  const { name, bpm, timeSig, bars, resolution, cells } = composition;
+  return { name, bpm, timeSig, bars, resolution, cells };
+}
+
+function serializeMusic({ bpm, timeSig, bars, resolution, cells }: CompositionContent): string {
+  const cellKeys = cells.map(({ step, voice, accent }) => `${step}:${voice}:${accent}`);
+  return [bpm, timeSig, bars, resolution, ...cellKeys.sort()].join();
+}
+
+/** Compares everything but the name and the order of cells. */
+export function hasSameMusic(first: CompositionContent, second: CompositionContent): boolean {
+  return serializeMusic(first) === serializeMusic(second);
+}
+
+export function createCopyContent(original: CompositionContent): CompositionContent {
+  const stem = [...original.name].slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length).join("");
+  return { ...getContent(original), name: stem.trimEnd() + COPY_SUFFIX };
+}
+
+export function createFirstVersion(
+  id: string,
+  content: CompositionContent,
+  nowMs: number,
+): Composition {
+  const createdAt = new Date(nowMs).toISOString();
+  return { ...getContent(content), id, createdAt, updatedAt: createdAt };
+}
+
+/** `updatedAt` always rises, so an edit on a device with a slow clock still replaces `previous`. */
+export function createNextVersion(
+  previous: Composition,
+  content: CompositionContent,
+  nowMs: number,
+): Composition {
+  const updatedAt = new Date(Math.max(nowMs, Date.parse(previous.updatedAt) + 1)).toISOString();
+  return { ...getContent(content), id: previous.id, createdAt: previous.createdAt, updatedAt };
+}
+
+export function createTombstone(previous: Composition, nowMs: number): Composition {
+  const version = createNextVersion(previous, { ...previous, cells: [] }, nowMs);
+  return { ...version, deletedAt: version.updatedAt };
+}

@@ -1,0 +1,15 @@
+import { requestSignInCode, signIn } from "@/store/authentication";
+import type { AppStore } from "@/store/store";
+
+import type { FakeNetwork } from "./fakeNetwork";
+
+export const TEST_EMAIL = "drummer@example.com";
+
+/** Signs in to the in-memory server, without the screens. */
+export async function signInTestUser(
+  { store, services }: { store: AppStore; services: { network: FakeNetwork } },
+  email = TEST_EMAIL,
+): Promise<void> {
+  await store.dispatch(requestSignInCode(email));
+  await store.dispatch(signIn(email, services.network.server.codes.get(email) ?? ""));
+}
