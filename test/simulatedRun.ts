@@ -100,6 +100,11 @@ export function startSimulatedRun(pattern: Pattern, setup: SimulatedRunSetup = {
     }
   }
 
+  /** Does nothing on a loop, which has no end. */
+  function advanceToEnd() {
+    while (run.anchor.getSnapshot()?.isLooping === false) clock.advanceBy(CLOCK_STEP_MS);
+  }
+
   /** Returns the result of the latest event. */
   function getResult(): RunResult {
     const result = events[events.length - 1]?.result;
@@ -112,6 +117,7 @@ export function startSimulatedRun(pattern: Pattern, setup: SimulatedRunSetup = {
     clock,
     events,
     playHits,
+    advanceToEnd,
     getResult,
     advanceTo: (timeMs: number) => clock.advanceTo(originMs + timeMs),
     getOriginMs: () => originMs,
@@ -128,13 +134,10 @@ export function playPattern(
   pattern: Pattern,
   setup: SimulatedRunSetup & { hits?: readonly SimulatedHit[]; stopTimeMs?: number } = {},
 ): RunResult {
-  const { run, clock, playHits, advanceTo, getResult } = startSimulatedRun(pattern, setup);
+  const { run, playHits, advanceTo, advanceToEnd, getResult } = startSimulatedRun(pattern, setup);
   playHits(setup.hits ?? listExactHits(pattern, setup.options?.tempoPct));
-  if (setup.stopTimeMs !== undefined) {
-    advanceTo(setup.stopTimeMs);
-  } else {
-    while (run.anchor.getSnapshot()?.isLooping === false) clock.advanceBy(CLOCK_STEP_MS);
-  }
+  if (setup.stopTimeMs === undefined) advanceToEnd();
+  else advanceTo(setup.stopTimeMs);
   run.stop();
   return getResult();
 }
