@@ -17,7 +17,7 @@ export function requestSignInCode(email: string): AppThunk<Promise<ApiTypes["Cod
 }
 
 /** Exchanges `code` for a token, makes the account the current owner and merges the guest into it. */
-export function signIn(email: string, code: string): AppThunk {
+export function signIn(email: string, code: string): AppThunk<Promise<ApiTypes["User"]>> {
   return async (
     dispatch,
     _getState,
@@ -40,6 +40,7 @@ export function signIn(email: string, code: string): AppThunk {
       await dispatch(loadCurrentOwner());
     });
     syncRequests.emit();
+    return user;
   };
 }
 

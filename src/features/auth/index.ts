@@ -1,0 +1,5 @@
+export { AccountSection } from "./components/AccountSection";
+export { useSyncLifecycle } from "./hooks/useSyncLifecycle";
+export { SignInCodeScreen } from "./screens/SignInCodeScreen";
+export { SignInScreen } from "./screens/SignInScreen";
+export { WelcomeScreen } from "./screens/WelcomeScreen";
