@@ -1,0 +1,78 @@
+import { expect, type Page } from "@playwright/test";
+
+import { getLesson } from "@/content/catalog";
+import { VOICE_LABELS } from "@/domain/lesson/voices";
+import type { Drill } from "@/domain/run/drill";
+import type { Performance } from "@dev/midi/performance";
+
+import { getButton, openScreen } from "./app";
+import { setKitPerformance } from "./kit";
+
+const RUN_TIMEOUT_MS = 120_000;
+
+/** Closes the introduction that the first opening of a lesson shows. */
+export async function closeIntroduction(page: Page) {
+  await getButton(page, "Got it").click();
+}
+
+/** Opens a lesson for the first time, whether or not it is locked, up to its Start button. */
+export async function openPlayer(page: Page, lessonId: string, drill?: Drill) {
+  await openScreen(page, "Player", { lesson: getLesson(lessonId), drill });
+  await closeIntroduction(page);
+}
+
+/**
+ * Taps the on-screen pads in every run from now on, as `performance` says. Each touch event carries
+ * its exact timestamp, as a touch screen's does, so a busy machine does not change its grade.
+ */
+export async function setPadPerformance(page: Page, performance: Performance) {
+  await page.evaluate((voiceLabels) => {
+    const voices = Object.keys(voiceLabels);
+    window.stickwiseDev.scriptedKit.setStrokeOutput(({ voice, timeMs }) => {
+      const target = document.querySelector(`[aria-label="${voiceLabels[voice]} pad"]`);
+      if (!target) return;
+      const { x, y, width, height } = target.getBoundingClientRect();
+      const touch = new Touch({
+        identifier: voices.indexOf(voice),
+        target,
+        pageX: x + width / 2,
+        pageY: y + height / 2,
+      });
+      for (const [type, touches] of Object.entries({ touchstart: [touch], touchend: [] })) {
+        const event = new TouchEvent(type, { bubbles: true, touches, changedTouches: [touch] });
+        target.dispatchEvent(Object.defineProperty(event, "timeStamp", { value: timeMs }));
+      }
+    });
+  }, VOICE_LABELS);
+  await setKitPerformance(page, performance);
+}
+
+export async function startRun(page: Page) {
+  await getButton(page, "Start").click();
+}
+
+export async function waitForResults(page: Page) {
+  await expect(getButton(page, "Retry")).toBeVisible({ timeout: RUN_TIMEOUT_MS });
+}
+
+/** Ends a run or a loop early on a phone, up to Results. */
+export async function stopRun(page: Page) {
+  await getButton(page, "Pause").click();
+  await getButton(page, "Stop and see results").click();
+  await waitForResults(page);
+}
+
+/** Plays the open lesson on the pads, from Start to Results. */
+export async function playOnPads(page: Page, performance: Performance = {}) {
+  await setPadPerformance(page, performance);
+  await startRun(page);
+  await waitForResults(page);
+}
+
+/** Plays the open lesson on the connected kit, from Start to Results. */
+export async function playOnKit(page: Page, performance: Performance = {}) {
+  await page.evaluate(() => window.stickwiseDev.scriptedKit.setStrokeOutput(null));
+  await setKitPerformance(page, performance);
+  await startRun(page);
+  await waitForResults(page);
+}

@@ -1,0 +1,1 @@
+export { useHandsFree } from "./hooks/useHandsFree";
