@@ -60,6 +60,8 @@ export const LESSONS: CatalogLesson[] = COURSE_SOURCES.flatMap((course) =>
   course.lessons.map((source, index) => createLesson(source, course.id, index + 1)),
 );
 
+export const LESSON_IDS = LESSONS.map((lesson) => lesson.id);
+
 const LESSONS_BY_ID = new Map(LESSONS.map((lesson) => [lesson.id, lesson]));
 
 /** Returns undefined for an id outside the catalog, such as that of a composition. */

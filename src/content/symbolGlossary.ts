@@ -87,7 +87,12 @@ export const SYMBOL_GLOSSARY: Record<NotationSymbol, { name: string; meaning: st
     name: "Triplet",
     meaning: "The 3 means that these three notes share one beat equally.",
   },
-  shuffle: { name: "Shuffle", meaning: "A triplet with only its first and last notes played." },
+  tripletBracket: {
+    name: "Triplet bracket",
+    meaning:
+      "The bracket shows which notes and rests belong to one triplet. Here you rest for two thirds of the beat and play the “let”.",
+  },
+  shuffle: { name: "Shuffle", meaning: "A triplet with a rest in the middle." },
 
   wholeRest: {
     name: "Whole rest",
@@ -106,6 +111,7 @@ export const SYMBOL_GLOSSARY: Record<NotationSymbol, { name: string; meaning: st
   },
   dottedQuarterRest: { name: "Dotted quarter rest", meaning: "Silence for one whole beat of 6/8." },
 
+  sharedStem: { name: "Two notes on one stem", meaning: "Play both at the same moment." },
   sticking: {
     name: "Sticking",
     meaning:

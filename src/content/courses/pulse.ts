@@ -47,11 +47,11 @@ export const PULSE_COURSE: CourseSource = {
       focus: "hi-hat with snare",
       bpm: 80,
       previewBar: 2,
-      idea: "Your right hand crosses over to the hi-hat and plays every beat. Your left joins it on the snare on 2 and 4. Two notes on one stem are played together.",
+      idea: "Your right hand crosses over to the hi-hat and plays every beat. Your left joins it on the snare on 2 and 4.",
       counting: "Count “1, 2, 3, 4” and think “right, both, right, both”.",
       mistake:
         "If you hear “fl-am”, one stick landed first. Lift both to the same height and drop them as one.",
-      newSymbols: ["hhClosed"],
+      newSymbols: ["hhClosed", "sharedStem"],
       steps: `
         hhClosed | x x x x | x x x x | x x x x | x x x x |
         snare    |         | . x . x | . x . x | . x x x |

@@ -156,10 +156,11 @@ export const THREES_COURSE: CourseSource = {
       title: "Slow Blues",
       focus: "triplet hi-hat groove",
       bpm: 60,
-      idea: "Play triplets on the hi-hat with your right hand, over the usual kick and backbeat. From bar 4 the kick adds pickups. Each is the last note of a triplet, so a bracket groups it with its rests.",
+      idea: "Play triplets on the hi-hat with your right hand, over the usual kick and backbeat. It feels like two bars of the 6/8 ballad joined together, with the same pickups in the kick.",
       counting: "Count “1-trip-let, TWO-trip-let, 3-trip-let, FOUR-trip-let”.",
       mistake:
         "The hand hurries after each backbeat. Stay loose, and keep all twelve notes the same distance apart.",
+      newSymbols: ["tripletBracket"],
       steps: `
         hhClosed | xxx xxx xxx xxx | xxx xxx xxx xxx | xxx xxx xxx xxx | xxx xxx xxx xxx |
         snare    | ... x.. ... x.. | ... x.. ... x.. | ... x.. ... x.. | ... x.. ... x.. |
