@@ -1,0 +1,40 @@
+import { Fragment } from "react";
+
+import { Button, Divider } from "@/components/ui";
+import { getLesson } from "@/content/catalog";
+import type { CatalogCourse } from "@/content/types";
+import { isProLocked } from "@/domain/lesson/progression";
+import { useStackNavigation } from "@/routes";
+import { selectIsPro } from "@/store/entitlementSlice";
+import { useAppSelector } from "@/store/hooks";
+
+import { useOpenLesson } from "../hooks/useOpenLesson";
+import { LessonRow } from "./LessonRow";
+
+export function CourseLessons({ course }: { course: CatalogCourse }) {
+  const navigation = useStackNavigation();
+  const openLesson = useOpenLesson();
+  const isPro = useAppSelector(selectIsPro);
+  const lessons = course.lessonIds.map(getLesson);
+  const firstProLesson = lessons.find((lesson) => isProLocked(lesson, isPro));
+  return (
+    <>
+      {lessons.map((lesson) => (
+        <Fragment key={lesson.id}>
+          {lesson === firstProLesson && (
+            <>
+              <Divider />
+              <Button
+                variant="text"
+                icon="headset-outline"
+                label="Preview the Pro lessons"
+                onPress={() => navigation.navigate("LessonPreview", { lessonId: lesson.id })}
+              />
+            </>
+          )}
+          <LessonRow lesson={lesson} onPress={() => openLesson(lesson)} />
+        </Fragment>
+      ))}
+    </>
+  );
+}

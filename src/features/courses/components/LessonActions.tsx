@@ -1,0 +1,37 @@
+import type { ComponentProps } from "react";
+import { StyleSheet } from "react-native";
+
+import { AudioFailureNotice } from "@/components/audio/AudioFailureNotice";
+import { Button, Row } from "@/components/ui";
+
+import type { LessonPlayback } from "../hooks/useLessonPlayback";
+
+type LessonActionsProps = {
+  playback: LessonPlayback;
+  mainAction: ComponentProps<typeof Button>;
+};
+
+/** A footer with Listen beside the main action. */
+export function LessonActions({ playback, mainAction }: LessonActionsProps) {
+  const { isPlaying, hasAudioFailed, togglePlayback } = playback;
+  return (
+    <>
+      {hasAudioFailed && <AudioFailureNotice onRetry={togglePlayback} />}
+      <Row gap="sm" align="stretch">
+        <Button
+          variant="secondary"
+          icon={isPlaying ? "stop" : "headset-outline"}
+          label={isPlaying ? "Stop" : "Listen"}
+          onPress={togglePlayback}
+          style={styles.listen}
+        />
+        <Button {...mainAction} style={styles.main} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  listen: { minWidth: 116 },
+  main: { flex: 1 },
+});
