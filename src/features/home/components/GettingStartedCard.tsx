@@ -1,0 +1,29 @@
+import { Card, Column, ListItem } from "@/components/ui";
+import { PASS_ACCURACY } from "@/domain/grading/score";
+
+export function GettingStartedCard() {
+  return (
+    <Card title="How it works">
+      <Column>
+        <ListItem
+          isFlush
+          icon="apps-outline"
+          title="Play on your kit, or on the pads"
+          subtitle="Connect by USB or Bluetooth, or tap the screen."
+        />
+        <ListItem
+          isFlush
+          icon="musical-notes-outline"
+          title="Learn to read as you go"
+          subtitle="Every symbol is explained when you first meet it."
+        />
+        <ListItem
+          isFlush
+          icon="star-outline"
+          title={`Score ${PASS_ACCURACY}% to move on`}
+          subtitle="Every hit is graded, with a tip on what to fix next."
+        />
+      </Column>
+    </Card>
+  );
+}
