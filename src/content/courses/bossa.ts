@@ -79,7 +79,7 @@ export const BOSSA_COURSE: CourseSource = {
       phraseBars: 2,
       idea: "The three side and then the two side make the 3-2 clave. Hear its five notes as one tune, two bars long. In bar 5 your right hand moves to the ride.",
       counting:
-        "Count “ONE, 2 AND, 3, FOUR; 1, TWO, 3 AND, 4”. The notes are three eighths apart, even across the barline.",
+        "Count “ONE, 2 AND, 3, FOUR; 1, TWO, 3 AND, 4”. The notes are three eighths apart, with one longer gap between the two sides.",
       mistake:
         "An extra cross-stick creeps onto 1 of the second bar. That beat belongs to the cymbal alone.",
       steps: `
@@ -101,7 +101,7 @@ export const BOSSA_COURSE: CourseSource = {
       mistake:
         "The foot starts copying the clave. Let it settle in the first two bars, then leave it running.",
       steps: `
-        crossStick | x. .. .. .. |             | x. .x .. x. | .. x. .x .. |
+        crossStick |             |             | x. .x .. x. | .. x. .x .. |
         kick       | x. .x x. .x | x. .x x. .x | x. .x x. .x | x. .x x. .x |
 
         crossStick | x. .x .. x. | .. x. .x .. | x. .x .. x. | .. x. .x .. |

@@ -291,7 +291,7 @@ export const FILLS_COURSE: CourseSource = {
       focus: "fills of every length",
       bpm: 90,
       previewBar: 8,
-      idea: "Everything you have learned, in one song. The fills grow from one beat to a whole bar in the verse, and the chorus ends with two bars round the kit.",
+      idea: "Everything you have learned, in one song. The fills grow from one beat to a whole bar in the verse, and the chorus ends with one that lasts two bars.",
       counting:
         "Count bars in pairs: a bar of beat, then a bar with a fill. Use the first to see where the fill starts.",
       mistake:

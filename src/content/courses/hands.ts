@@ -128,7 +128,8 @@ export const HANDS_COURSE: CourseSource = {
       focus: "RRLL in sixteenths",
       bpm: 65,
       idea: "Fit right-right-left-left into one beat. This is the double-stroke roll, slowed down. In the second half it alternates with singles, and a listener should not hear the join.",
-      counting: "Count “1 e and a”. The right hand has “1 e” and the left has “and a”.",
+      counting:
+        "Count “1 e and a”. One hand has “1 e” and the other has “and a”. Only the second roll of bar 1 starts with the left.",
       mistake:
         "A loose bounce squeezes each pair together. Close your fingers to place the second note.",
       steps: `

@@ -111,7 +111,7 @@ export const KICK_COURSE: CourseSource = {
       title: "Out of the Beat",
       focus: "double on 1–e",
       bpm: 65,
-      idea: "The same quick pair, one sixteenth later. Now the first kick is on the click and the second springs off it.",
+      idea: "The same quick pair, one sixteenth later. Now the first kick is on the click and the second springs off it. It is written short, long: a sixteenth, then a dotted eighth.",
       counting: "Count “ONE-E and a”. The first kick is with the hi-hat; the second is alone.",
       mistake:
         "Burying the beater in the pad traps the second note. Let it come back straight away.",

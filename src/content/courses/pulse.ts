@@ -103,7 +103,7 @@ export const PULSE_COURSE: CourseSource = {
       focus: "quarter rests",
       bpm: 80,
       previewBar: 2,
-      idea: "Until now, one limb filled the other’s rests. Here the whole kit stops for a beat and comes back in time. A silence is as long as the note it replaces.",
+      idea: "So far, the whole kit has only stopped at the end of a phrase. Now it stops in the middle of a bar and comes back in time. A silence is as long as the note it replaces.",
       counting:
         "Count all four beats in every bar. Say the played beats out loud and whisper the silent ones.",
       mistake: "Most people cut a rest short and come in early. Play the silent beat in the air.",
