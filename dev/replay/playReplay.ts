@@ -1,4 +1,4 @@
-import { findWorstBar, summarizeBars } from "@/domain/coaching/barSummaries";
+import { getWorstBarNumber } from "@/domain/coaching/barSummaries";
 import { chooseTip } from "@/domain/coaching/tip";
 import { createKitDecoder } from "@/domain/midi/kitDecoder";
 import { createPresetMapping } from "@/domain/midi/presets";
@@ -45,7 +45,7 @@ export function playReplay({
     perDrum,
     strayCount,
     falseTriggerCount,
-    worstBarNumber: findWorstBar(summarizeBars(result.playedBars))?.bar,
+    worstBarNumber: getWorstBarNumber(result),
     tip: chooseTip(lesson, result),
   };
 }

@@ -1,7 +1,7 @@
 import { countGrades, getAccuracy } from "../grading/score";
 import { getMean, listOffsets } from "../grading/statistics";
 import type { BarGrades } from "../grading/types";
-import type { PlayedBar } from "../run/result";
+import type { PlayedBar, RunResult } from "../run/result";
 import { findMaximum } from "./comparisons";
 
 /** The grades of one written bar over every repetition. */
@@ -29,4 +29,10 @@ export function findWorstBar<Bar extends BarGrades>(bars: readonly Bar[]): Bar |
     (bar) => -(getAccuracy(countGrades([bar])) ?? 0),
     (bar) => getMean(listOffsets(bar.notes).map(Math.abs)),
   );
+}
+
+export function getWorstBarNumber(result: RunResult): number {
+  const worstBar = findWorstBar(summarizeBars(result.playedBars));
+  if (!worstBar) throw new Error(`Run result ${result.id} has no graded note`);
+  return worstBar.bar;
 }

@@ -7,7 +7,7 @@ import { listVoices } from "../lesson/voices";
 import { findWorstBar } from "./barSummaries";
 import { findMaximum, isAtLeast } from "./comparisons";
 import { createTake } from "./take";
-import type { FaultDetector } from "./types";
+import type { DrumFault, FaultDetector } from "./types";
 
 const MIN_MISSED_COUNT = 3;
 const MIN_MISSED_SHARE = 0.15;
@@ -76,12 +76,12 @@ export const detectWrongVoice: FaultDetector = ({ pattern, result }) => {
   return { kind: "wrongVoice", voice, ...replacement };
 };
 
-export const detectMissedNotes: FaultDetector = ({ result }) => {
-  const drum = findMissedDrum(result.perDrum);
+export function findMissedFault(drums: readonly DrumTiming[]): DrumFault | undefined {
+  const drum = findMissedDrum(drums);
   if (!drum) return undefined;
   const { voice, hits, misses } = drum;
   return { kind: "missed", voice, missedCount: misses, noteCount: hits + misses };
-};
+}
 
 export const detectExtraHits: FaultDetector = ({ result: { counts, playedBars } }) => {
   if (!isAtLeast(counts.extra / countExpectedNotes(counts), MIN_EXTRA_SHARE)) return undefined;

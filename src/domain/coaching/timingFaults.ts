@@ -1,12 +1,11 @@
 import { PASS_ACCURACY } from "../grading/score";
 import { getMean, getStandardDeviation, listDrumTimings, listOffsets } from "../grading/statistics";
 import type { DrumTiming } from "../grading/types";
-import type { RunResult } from "../run/result";
 import type { BarSummary } from "./barSummaries";
 import { findMaximum, isAbove, isAtLeast } from "./comparisons";
 import { findBestShift } from "./latencySearch";
 import { findLeastAccurateDrum } from "./noteFaults";
-import type { FaultDetector } from "./types";
+import type { DrumFault, FaultDetector } from "./types";
 
 /** A voice's mean and spread say little with fewer matched hits than this. */
 const MIN_VOICE_HITS = 8;
@@ -25,8 +24,8 @@ const MIN_VOICE_OFFSET_STANDARD_ERRORS = 3;
 
 const SPREAD_LIMIT_MS = 30;
 
-function listMeasurableDrums(result: RunResult): DrumTiming[] {
-  return result.perDrum.filter((drum) => drum.hits >= MIN_VOICE_HITS);
+function listMeasurableDrums(drums: readonly DrumTiming[]): DrumTiming[] {
+  return drums.filter((drum) => drum.hits >= MIN_VOICE_HITS);
 }
 
 function listBarOffsets(bars: readonly BarSummary[]): number[] {
@@ -46,7 +45,7 @@ export const detectShiftedHits: FaultDetector = ({ pattern, result }) => {
 /** Finds a shorter delay, which makes every drum late by the same amount. */
 export const detectUniformDelay: FaultDetector = ({ result, bars }) => {
   if (result.isCalibrated) return undefined;
-  const drums = listMeasurableDrums(result);
+  const drums = listMeasurableDrums(result.perDrum);
   const delayMs = getMean(listBarOffsets(bars));
   const isUniform = drums.every(
     ({ meanOffsetMs }) =>
@@ -76,8 +75,8 @@ export const detectBarOffset: FaultDetector = ({ bars }) => {
   return drum && { kind: "barOffset", voice: drum.voice, bar, offsetMs };
 };
 
-export const detectVoiceOffset: FaultDetector = ({ result }) => {
-  const displacedDrums = listMeasurableDrums(result).filter(({ meanOffsetMs, spreadMs, hits }) => {
+export function findOffsetFault(drums: readonly DrumTiming[]): DrumFault | undefined {
+  const displacedDrums = listMeasurableDrums(drums).filter(({ meanOffsetMs, spreadMs, hits }) => {
     const noiseMs = (MIN_VOICE_OFFSET_STANDARD_ERRORS * spreadMs) / Math.sqrt(hits);
     return isAtLeast(Math.abs(meanOffsetMs), Math.max(MIN_VOICE_OFFSET_MS, noiseMs));
   });
@@ -85,10 +84,10 @@ export const detectVoiceOffset: FaultDetector = ({ result }) => {
   if (!drum) return undefined;
   const { voice, meanOffsetMs: offsetMs } = drum;
   return { kind: offsetMs < 0 ? "early" : "late", voice, offsetMs };
-};
+}
 
-export const detectInconsistency: FaultDetector = ({ result }) => {
-  const drum = findMaximum(listMeasurableDrums(result), ({ spreadMs }) => spreadMs);
+export function findSpreadFault(drums: readonly DrumTiming[]): DrumFault | undefined {
+  const drum = findMaximum(listMeasurableDrums(drums), ({ spreadMs }) => spreadMs);
   if (!drum || !isAbove(drum.spreadMs, SPREAD_LIMIT_MS)) return undefined;
   return { kind: "inconsistent", voice: drum.voice, spreadMs: drum.spreadMs };
-};
+}

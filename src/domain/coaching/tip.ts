@@ -1,3 +1,4 @@
+import type { DrumTiming } from "../grading/types";
 import type { Pattern } from "../lesson/types";
 import type { RunResult } from "../run/result";
 import { summarizeBars } from "./barSummaries";
@@ -5,30 +6,30 @@ import {
   detectExtraHits,
   detectLowAccuracy,
   detectMissedBar,
-  detectMissedNotes,
   detectWeakBar,
   detectWrongVoice,
+  findMissedFault,
 } from "./noteFaults";
 import {
   detectBarOffset,
-  detectInconsistency,
   detectShiftedHits,
   detectUniformDelay,
-  detectVoiceOffset,
+  findOffsetFault,
+  findSpreadFault,
 } from "./timingFaults";
-import type { FaultDetector, Tip } from "./types";
+import type { DrumFault, FaultDetector, Tip } from "./types";
 
 /** In order of precedence: a cause comes before the symptoms that it would also produce. */
 const FAULT_DETECTORS: FaultDetector[] = [
   detectShiftedHits,
   detectMissedBar,
   detectWrongVoice,
-  detectMissedNotes,
+  ({ result }) => findMissedFault(result.perDrum),
   detectExtraHits,
   detectUniformDelay,
   detectBarOffset,
-  detectVoiceOffset,
-  detectInconsistency,
+  ({ result }) => findOffsetFault(result.perDrum),
+  ({ result }) => findSpreadFault(result.perDrum),
   detectWeakBar,
   detectLowAccuracy,
 ];
@@ -42,4 +43,9 @@ export function chooseTip(pattern: Pattern, result: RunResult): Tip {
     if (fault) return fault;
   }
   return { kind: "noFault", voice: null };
+}
+
+/** Applies the per-drum conditions of `chooseTip`, in the same order. */
+export function findDrumFault(drums: readonly DrumTiming[]): DrumFault | undefined {
+  return findMissedFault(drums) ?? findOffsetFault(drums) ?? findSpreadFault(drums);
 }

@@ -17,9 +17,12 @@ export type Fault = { voice: DrumVoice } & (
   | { kind: "lowAccuracy"; accuracy: number }
 );
 
+/** The faults that per-drum figures alone reveal, so that they also apply to a week of runs. */
+export type DrumFault = Extract<Fault, { kind: "missed" | "early" | "late" | "inconsistent" }>;
+
 export type Tip = Fault | { kind: "noInput"; voice: null } | { kind: "noFault"; voice: null };
 
-export type TipEvidence = { pattern: Pattern; result: RunResult; bars: BarSummary[] };
+type TipEvidence = { pattern: Pattern; result: RunResult; bars: BarSummary[] };
 
 /** Returns undefined when its condition does not hold. */
 export type FaultDetector = (evidence: TipEvidence) => Fault | undefined;

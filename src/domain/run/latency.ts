@@ -14,8 +14,10 @@ export const NO_LATENCY: Latency = {
   latencyOffsetMs: 0,
 };
 
+type RouteLatency = Omit<Latency, "latencyOffsetMs">;
+
 /** A calibration already contains the output latency, so the two are never added. */
-function getRouteLatencyMs(latency: Latency): number {
+function getRouteLatencyMs(latency: RouteLatency): number {
   return latency.calibrationMs ?? latency.reportedOutputLatencyMs;
 }
 
@@ -25,6 +27,6 @@ export function getHitTimeMs(timestampMs: number, latency: Latency): number {
 }
 
 /** Returns how long after its scheduled time a sound is heard. The cursor lags by this much. */
-export function getCursorDelayMs(latency: Latency): number {
+export function getCursorDelayMs(latency: RouteLatency): number {
   return Math.max(0, getRouteLatencyMs(latency));
 }

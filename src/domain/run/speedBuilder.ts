@@ -4,7 +4,7 @@ export const MIN_START_TEMPO_PCT = 50;
 export const MAX_START_TEMPO_PCT = 90;
 export const REQUIRED_GOOD_REPETITIONS = 2;
 
-const GOOD_ACCURACY = 90;
+export const GOOD_REPETITION_ACCURACY = 90;
 const SLOWDOWN_ACCURACY = 60;
 
 export type SpeedBuilderState = { tempoPct: number; goodRepetitionCount: number };
@@ -22,7 +22,7 @@ export function advanceSpeedBuilder(
   if (accuracy < SLOWDOWN_ACCURACY) {
     return { tempoPct: Math.max(startTempoPct, tempoPct - TEMPO_STEP_PCT), goodRepetitionCount: 0 };
   }
-  if (accuracy < GOOD_ACCURACY) return { tempoPct, goodRepetitionCount: 0 };
+  if (accuracy < GOOD_REPETITION_ACCURACY) return { tempoPct, goodRepetitionCount: 0 };
 
   const count = Math.min(REQUIRED_GOOD_REPETITIONS, goodRepetitionCount + 1);
   if (count < REQUIRED_GOOD_REPETITIONS || tempoPct >= FULL_TEMPO_PCT) {

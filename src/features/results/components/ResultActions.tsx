@@ -1,0 +1,72 @@
+import { StyleSheet } from "react-native";
+
+import { Button, Row, Text } from "@/components/ui";
+import { useActiveInput } from "@/features/kit";
+import { useAppSelector } from "@/store/hooks";
+import { selectSettings } from "@/store/settingsSlice";
+import { spacing, useWindowLayout } from "@/theme";
+
+import type { ResultNavigation } from "../hooks/useResultNavigation";
+
+type ResultActionsProps = { navigation: ResultNavigation; onLoopWorstBar: () => void };
+
+export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps) {
+  const { hasNextLesson, isNextLessonUnlocked } = navigation;
+  const { hasTwoColumns, isTablet } = useWindowLayout();
+  const { isHandsFreeOn } = useAppSelector(selectSettings);
+  const hasKit = useActiveInput().kind === "kit";
+  const isRetryPrimary = hasNextLesson && !isNextLessonUnlocked;
+  const rowSize = isTablet ? "large" : "medium";
+  const mainButtonProps = hasTwoColumns
+    ? ({ size: rowSize, style: styles.rowButton } as const)
+    : {};
+
+  const mainButton = hasNextLesson ? (
+    <Button
+      {...mainButtonProps}
+      label="Next lesson"
+      variant={isNextLessonUnlocked ? "primary" : "secondary"}
+      trailingIcon={isNextLessonUnlocked ? "arrow-forward" : "lock-closed"}
+      isDisabled={!isNextLessonUnlocked}
+      onPress={navigation.openNextLesson}
+    />
+  ) : (
+    <Button {...mainButtonProps} label="Done" onPress={navigation.goBack} />
+  );
+
+  return (
+    <>
+      <Row gap="sm" align="stretch">
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant={isRetryPrimary ? "primary" : "secondary"}
+          size={rowSize}
+          onPress={navigation.retryRun}
+          style={styles.rowButton}
+        />
+        <Button
+          label="Loop worst bar"
+          icon="repeat"
+          variant="secondary"
+          size={rowSize}
+          onPress={onLoopWorstBar}
+          style={styles.rowButton}
+        />
+        {hasTwoColumns && mainButton}
+      </Row>
+      {!hasTwoColumns && mainButton}
+      {isHandsFreeOn && hasKit && (
+        <Text variant="caption" color="muted" align="center">
+          {isNextLessonUnlocked
+            ? "Crash twice to retry · ride twice to move on"
+            : "Hit the crash twice to retry"}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowButton: { flexGrow: 1, flexShrink: 1, minWidth: 112, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,95 @@
+import { useMemo } from "react";
+
+import { DrumTimingChart } from "@/components/timing/DrumTimingChart";
+import { AdaptiveColumns, Card, Header, Screen } from "@/components/ui";
+import { getCourse } from "@/content/catalog";
+import { getWorstBarNumber } from "@/domain/coaching/barSummaries";
+import { measureDynamics } from "@/domain/coaching/dynamics";
+import { chooseTip } from "@/domain/coaching/tip";
+import { chooseTipAction, createBarLoop } from "@/domain/coaching/tipAction";
+import { isCourseFinished } from "@/domain/lesson/progression";
+import { CourseCelebration } from "@/features/courses";
+import { useHandsFree } from "@/features/player";
+import type { ScreenProps } from "@/routes";
+import { selectIsPro } from "@/store/entitlementSlice";
+import { useAppSelector } from "@/store/hooks";
+import { selectProgressByLesson } from "@/store/lessonProgressSlice";
+
+import { CountsCard } from "../components/CountsCard";
+import { DriftCard } from "../components/DriftCard";
+import { DynamicsCard } from "../components/DynamicsCard";
+import { InputNotices } from "../components/InputNotices";
+import { ResultActions } from "../components/ResultActions";
+import { ScoreCard } from "../components/ScoreCard";
+import { TakeReview } from "../components/TakeReview";
+import { TipCard } from "../components/TipCard";
+import { useResultNavigation } from "../hooks/useResultNavigation";
+import { describeTip } from "../tipText";
+
+export function ResultsScreen({ route }: ScreenProps<"Results">) {
+  const { lesson, result, previousProgress } = route.params;
+  const navigation = useResultNavigation(lesson, result);
+  const { isNextLessonUnlocked } = navigation;
+  const isPro = useAppSelector(selectIsPro);
+  const progressByLesson = useAppSelector(selectProgressByLesson);
+  const { tip, worstBar, dynamics } = useMemo(
+    () => ({
+      tip: chooseTip(lesson, result),
+      worstBar: getWorstBarNumber(result),
+      dynamics: measureDynamics(lesson, result.playedBars),
+    }),
+    [lesson, result],
+  );
+  const tipAction = chooseTipAction(lesson, result, tip, { isPro, isNextLessonUnlocked });
+  const isFirstPass = result.failureReason === null && previousProgress?.state !== "passed";
+  const course = lesson.courseId === undefined ? undefined : getCourse(lesson.courseId);
+  const hasHits = result.hitCount > 0;
+
+  useHandsFree((gesture) =>
+    gesture === "crash" ? navigation.retryRun() : navigation.openNextLesson(),
+  );
+
+  const summary = (
+    <>
+      <ScoreCard result={result} previousProgress={previousProgress} />
+      <CountsCard counts={result.counts} />
+      {isFirstPass && course && isCourseFinished(course, progressByLesson) && (
+        <CourseCelebration course={course} />
+      )}
+      <TipCard
+        text={describeTip(lesson, result, tip, tipAction)}
+        action={tipAction}
+        hasFault={tip.kind !== "noFault"}
+        onAction={() => navigation.runTipAction(tipAction)}
+      />
+      <InputNotices result={result} onOpenKit={navigation.openKitConnect} />
+      {hasHits && (
+        <Card title="Timing by drum">
+          <DrumTimingChart timings={result.perDrum} />
+        </Card>
+      )}
+      <DynamicsCard dynamics={dynamics} />
+    </>
+  );
+  const review = (
+    <>
+      <DriftCard result={result} timeSig={lesson.timeSig} worstBar={worstBar} />
+      <TakeReview key={result.id} lesson={lesson} result={result} worstBar={worstBar} />
+    </>
+  );
+
+  return (
+    <Screen
+      width={hasHits ? "page" : "reading"}
+      header={<Header title={lesson.title} onBack={navigation.goBack} />}
+      footer={
+        <ResultActions
+          navigation={navigation}
+          onLoopWorstBar={() => navigation.startDrill(createBarLoop(lesson, result, worstBar))}
+        />
+      }
+    >
+      {hasHits ? <AdaptiveColumns first={summary} second={review} /> : summary}
+    </Screen>
+  );
+}
