@@ -151,6 +151,12 @@ export function choosePads(): AppThunk {
   return applyAndSave(actions.padsChosen());
 }
 
+/** Rejects if the calibration could not be stored. It is in effect either way. */
 export function saveCalibration(calibration: Calibration): AppThunk {
-  return applyAndSave(actions.calibrationMeasured(calibration));
+  return async (dispatch, getState) => {
+    await dispatch(applyAndSave(actions.calibrationMeasured(calibration)));
+    if (selectHasKitSaveFailed(getState())) {
+      throw new Error(`The calibration of input ${calibration.inputId} was not stored.`);
+    }
+  };
 }

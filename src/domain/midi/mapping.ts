@@ -1,8 +1,22 @@
 import type { DrumVoice } from "../lesson/voices";
 import type { KitIdentity, KitMapping } from "./types";
 
+export const MAX_NOTE = 127;
+
+/** Returns null unless `text` is a whole number from 0 to `MAX_NOTE`. */
+export function parseNoteNumber(text: string): number | null {
+  const note = Number(text);
+  return /^\d+$/.test(text.trim()) && note <= MAX_NOTE ? note : null;
+}
+
 export function getKitId({ transport, name }: KitIdentity): string {
   return `${transport}:${name}`;
+}
+
+export type HiHatStroke = "hhClosed" | "hhOpen";
+
+export function isHiHatStroke(voice: DrumVoice | null | undefined): voice is HiHatStroke {
+  return voice === "hhClosed" || voice === "hhOpen";
 }
 
 /** `pedalValue` is the latest value of controller 4. Returns null for a stray note. */
@@ -12,19 +26,19 @@ export function mapNote(
   pedalValue: number | null,
 ): DrumVoice | null {
   const voice = noteMap[note] ?? null;
-  const isHiHatStroke = voice === "hhClosed" || voice === "hhOpen";
-  if (!isHiHatStroke || hiHatPedalRange === null || pedalValue === null) return voice;
+  if (!isHiHatStroke(voice) || hiHatPedalRange === null || pedalValue === null) return voice;
 
   const closedDistance = Math.abs(pedalValue - hiHatPedalRange.closedValue);
   const openDistance = Math.abs(pedalValue - hiHatPedalRange.openValue);
   return closedDistance <= openDistance ? "hhClosed" : "hhOpen";
 }
 
-/** Returns the notes of `voice` in ascending order. */
-export function listNotes({ noteMap }: KitMapping, voice: DrumVoice): number[] {
+/** Returns the notes that can play `voice`, in ascending order. */
+export function listNotes({ noteMap, hiHatPedalRange }: KitMapping, voice: DrumVoice): number[] {
+  const isSetByPedal = hiHatPedalRange !== null && isHiHatStroke(voice);
   return Object.keys(noteMap)
     .map(Number)
-    .filter((note) => noteMap[note] === voice);
+    .filter((note) => (isSetByPedal ? isHiHatStroke(noteMap[note]) : noteMap[note] === voice));
 }
 
 /** Maps `note` to `voice`. The kit then has that voice, so its substitutes are removed. */
@@ -51,4 +65,10 @@ export function removeSubstitutes(mapping: KitMapping, voice: DrumVoice): KitMap
   const substitutes = { ...mapping.substitutes };
   delete substitutes[voice];
   return { ...mapping, substitutes };
+}
+
+/** True when some pad plays `voice`, itself or as a substitute. */
+export function isVoicePlayable(mapping: KitMapping, voice: DrumVoice): boolean {
+  const acceptedVoices = [voice, ...(mapping.substitutes[voice] ?? [])];
+  return acceptedVoices.some((accepted) => listNotes(mapping, accepted).length > 0);
 }

@@ -4,3 +4,7 @@ export { KitDrawing } from "./components/KitDrawing";
 export { StrayNotice } from "./components/StrayNotice";
 export { useActiveInput } from "./hooks/useActiveInput";
 export { useKitLifecycle } from "./hooks/useKitLifecycle";
+export { CalibrationScreen } from "./screens/CalibrationScreen";
+export { KitConnectScreen } from "./screens/KitConnectScreen";
+export { KitEditorScreen } from "./screens/KitEditorScreen";
+export { SavedKitsScreen } from "./screens/SavedKitsScreen";

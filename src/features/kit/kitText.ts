@@ -1,5 +1,7 @@
 import type { IconName } from "@/components/ui";
-import type { MidiTransport } from "@/domain/midi/types";
+import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
+import { PRESETS } from "@/domain/midi/presets";
+import type { KitMapping, MidiTransport, PresetId } from "@/domain/midi/types";
 import type { LinkFailure } from "@/services/midi/kitConnection";
 
 export const TRANSPORTS: Record<MidiTransport, { label: string; icon: IconName }> = {
@@ -39,3 +41,15 @@ export const FAILURE_TEXT: Record<LinkFailure, { title: string; message: string 
     message: "Close other apps that use the kit, switch it off and on, then try again.",
   },
 };
+
+/** Returns a line such as "USB · Roland layout". */
+export function describeKit(transport: MidiTransport, presetId: PresetId | null): string {
+  const { label } = TRANSPORTS[transport];
+  return presetId ? `${label} · ${PRESETS[presetId].label} layout` : label;
+}
+
+/** Returns a line such as "Played on Snare or Rimshot", or null without a substitute. */
+export function describeSubstitutes({ substitutes }: KitMapping, voice: DrumVoice): string | null {
+  const labels = substitutes[voice]?.map((substitute) => VOICE_LABELS[substitute]);
+  return labels ? `Played on ${labels.join(" or ")}` : null;
+}

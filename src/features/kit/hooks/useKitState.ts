@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from "react";
 
+import { getKitId } from "@/domain/midi/mapping";
 import type { KitConnectionState } from "@/services/midi/kitConnection";
 import type { KitSource } from "@/services/midi/sourceDiscovery";
 import { useServices } from "@/services/ServicesContext";
@@ -16,4 +17,9 @@ export function useConnectedSource(): KitSource | null {
     const { link } = kit.getState();
     return link.status === "connected" ? link.source : null;
   });
+}
+
+export function useIsConnected(kitId: string): boolean {
+  const source = useConnectedSource();
+  return source !== null && getKitId(source) === kitId;
 }

@@ -1,0 +1,153 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, Card, Column, Row, Sheet, Text } from "@/components/ui";
+import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
+import { CHECK_ORDER, getNextVoice, selectVoice } from "@/domain/midi/drumCheck";
+import { addSubstitute, isVoicePlayable } from "@/domain/midi/mapping";
+import type { KitIdentity } from "@/domain/midi/types";
+import { spacing, useWindowLayout } from "@/theme";
+
+import { DRUM_PROMPTS } from "../drumPrompts";
+import { useDrumCheck } from "../hooks/useDrumCheck";
+import type { KitPiece } from "../kitPieces";
+import { KitDrawing } from "./KitDrawing";
+import { KitSummary } from "./KitSummary";
+import { LinkNotice } from "./LinkNotice";
+import { SaveFailureNotice } from "./SaveFailureNotice";
+import { SetupFrame } from "./SetupFrame";
+import { StrokeFeedback } from "./StrokeFeedback";
+import { SubstitutePicker } from "./SubstitutePicker";
+
+/** In a shorter window the kit's summary would push the drawing out of view. */
+const MIN_HEIGHT_FOR_SUMMARY = 700;
+
+export function DrumCheckStep({ kit, onDone }: { kit: KitIdentity; onDone: () => void }) {
+  useKeepAwake();
+  const { height, isLandscape, isTablet } = useWindowLayout();
+  const [state, setState] = useDrumCheck(kit);
+  const [missingVoice, setMissingVoice] = useState<DrumVoice | null>(null);
+  const { check, mapping } = state;
+  const nextVoice = getNextVoice(state);
+
+  function advanceCheck() {
+    if (nextVoice) setState({ mapping, check: selectVoice(check, nextVoice) });
+    else onDone();
+  }
+
+  function pickSubstitute(voice: DrumVoice, substitute: DrumVoice) {
+    const next = {
+      check: selectVoice(check, voice),
+      mapping: addSubstitute(mapping, voice, substitute),
+    };
+    setState({ ...next, check: selectVoice(next.check, getNextVoice(next) ?? voice) });
+    setMissingVoice(null);
+  }
+
+  /** Each further tap on a piece selects its next voice, such as the snare's rimshot. */
+  function selectPiece({ voices }: KitPiece) {
+    const voice = voices[voices.indexOf(check.voice) + 1] ?? voices[0];
+    setState({ mapping, check: selectVoice(check, voice) });
+  }
+
+  const drawing = (
+    <KitDrawing
+      highlightedVoice={check.voice}
+      checkedVoices={check.checkedVoices}
+      onSelectPiece={selectPiece}
+    />
+  );
+  const prompt = <DrumPrompt voice={check.voice} />;
+  const feedback = <StrokeFeedback state={state} onChange={setState} />;
+
+  return (
+    <SetupFrame
+      stepIndex={1}
+      actions={[
+        {
+          label: "I don’t have it",
+          variant: "secondary",
+          onPress: () => setMissingVoice(check.voice),
+        },
+        {
+          label: nextVoice ? "Next drum" : "Finish",
+          isDisabled: !isVoicePlayable(mapping, check.voice),
+          onPress: advanceCheck,
+        },
+      ]}
+    >
+      {height >= MIN_HEIGHT_FOR_SUMMARY && (
+        <Card style={styles.summary}>
+          <KitSummary kit={kit} />
+        </Card>
+      )}
+      <LinkNotice />
+      <SaveFailureNotice />
+      <Card style={isTablet && styles.tabletCard}>
+        {isLandscape ? (
+          <Row gap="lg">
+            <View style={styles.wideDrawing}>{drawing}</View>
+            <Column flex={1} gap="lg">
+              {prompt}
+              {feedback}
+            </Column>
+          </Row>
+        ) : (
+          <>
+            {prompt}
+            {drawing}
+            {feedback}
+          </>
+        )}
+      </Card>
+      <Column align="center">
+        <Text variant="bodySmall" color="muted" align="center">
+          Tap any drum in the picture to redo it.
+        </Text>
+        <Button label="Skip ahead" variant="text" trailingIcon="arrow-forward" onPress={onDone} />
+      </Column>
+      {missingVoice && (
+        <Sheet isVisible title="What will you play instead?" onClose={() => setMissingVoice(null)}>
+          <Text color="muted">
+            Where a lesson writes {VOICE_LABELS[missingVoice]}, the drum you pick here counts.
+          </Text>
+          <SubstitutePicker
+            voice={missingVoice}
+            mapping={mapping}
+            onPick={(substitute) => pickSubstitute(missingVoice, substitute)}
+          />
+        </Sheet>
+      )}
+    </SetupFrame>
+  );
+}
+
+function DrumPrompt({ voice }: { voice: DrumVoice }) {
+  const { isTablet } = useWindowLayout();
+  const { title, hint } = DRUM_PROMPTS[voice];
+  return (
+    <Column gap="xxs" aria-live="polite">
+      <Text variant="overline" color="muted" align="center">
+        Drum {CHECK_ORDER.indexOf(voice) + 1} of {CHECK_ORDER.length}
+      </Text>
+      <Text
+        variant={isTablet ? "displayLarge" : "titleLarge"}
+        weight="extrabold"
+        role="heading"
+        align="center"
+      >
+        {title}
+      </Text>
+      <Text variant={isTablet ? "bodyLarge" : "bodySmall"} color="muted" align="center">
+        {hint}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.md },
+  tabletCard: { padding: spacing.xxl, gap: spacing.xl },
+  wideDrawing: { flex: 1.1 },
+});

@@ -1,0 +1,58 @@
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button, Header, Row, Screen } from "@/components/ui";
+import { useStackNavigation } from "@/routes";
+import { sizes, useWindowLayout } from "@/theme";
+
+import { SetupSteps } from "./SetupSteps";
+
+export type SetupAction = ComponentProps<typeof Button>;
+
+type SetupFrameProps = {
+  /** The step of Kit Connect. Null on the Calibration screen, which has no steps. */
+  stepIndex: number | null;
+  actions?: SetupAction[];
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+/** A phone in landscape has no height for the steps or a footer, so its actions join the header. */
+export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: SetupFrameProps) {
+  const navigation = useStackNavigation();
+  const { isLandscape, isTablet } = useWindowLayout();
+  const isShort = isLandscape && !isTablet;
+  const buttons = actions.length > 0 && (
+    <Row gap="sm" align="stretch" style={!isShort && styles.footerActions}>
+      {actions.map((action) => (
+        <Button
+          key={action.label}
+          size={isShort ? "medium" : "large"}
+          style={!isShort && styles.footerAction}
+          {...action}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <Screen
+      header={
+        <Header
+          title={stepIndex === null ? "Calibration" : "Connect your kit"}
+          onBack={navigation.goBack}
+          trailing={isShort && buttons}
+        />
+      }
+      footer={!isShort && buttons}
+      isScrollable={isScrollable}
+    >
+      {stepIndex !== null && !isShort && <SetupSteps currentIndex={stepIndex} />}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footerActions: { width: "100%", maxWidth: sizes.readingWidth, alignSelf: "center" },
+  footerAction: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
+});
