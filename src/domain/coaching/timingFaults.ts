@@ -19,7 +19,7 @@ const MIN_BAR_OFFSET_MS = 30;
 const MIN_BAR_OFFSET_DEVIATIONS = 2;
 
 /** Above the 10 ms or so by which professional drummers play early. */
-const MIN_VOICE_OFFSET_MS = 15;
+export const MIN_VOICE_OFFSET_MS = 15;
 const MIN_VOICE_OFFSET_STANDARD_ERRORS = 3;
 
 const SPREAD_LIMIT_MS = 30;
