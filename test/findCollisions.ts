@@ -3,7 +3,7 @@ import { engravePattern } from "@/domain/notation/engraveBar";
 import { getFrame } from "@/domain/notation/frame";
 import { MUSIC_GLYPHS } from "@/domain/notation/glyphs.generated";
 import type { BarLayout } from "@/domain/notation/layoutBar";
-import { breakIntoLines, getMinLineWidth, layoutLines } from "@/domain/notation/lines";
+import { breakIntoLines, getMinLineWidth, layoutLine } from "@/domain/notation/lines";
 import type { Box, Shape, ShapeKind } from "@/domain/notation/shapes";
 
 /** In staff spaces: half a point at the size of a phone's staff. */
@@ -16,6 +16,7 @@ const JOINED_KINDS: [ShapeKind, ShapeKind][] = [
   ["stem", "flag"],
   ["stem", "ledgerLine"],
   ["notehead", "ledgerLine"],
+  ["rest", "ledgerLine"],
   ["tupletBracket", "tupletBracket"],
 ];
 
@@ -27,7 +28,7 @@ export function findCollisions(pattern: Pattern): string[] {
   const bars = engravePattern(pattern, { hasCounting: true, hasSticking: true });
   const score = { bars, bpm: pattern.bpm, loop: { firstBar: 1, lastBar: pattern.bars } };
   return breakIntoLines(score, 1)
-    .flatMap((line) => layoutLines([line], getMinLineWidth([line]), getFrame(bars)).flat())
+    .flatMap((line) => layoutLine(line, 1, getMinLineWidth([line]), getFrame(bars)))
     .flatMap(findBarCollisions);
 }
 

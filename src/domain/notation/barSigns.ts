@@ -28,7 +28,7 @@ const TIME_SIGNATURE_WIDTH = 2.3;
 const TIME_SIGNATURE_CENTER = 1.45;
 const SIGN_GAP = 0.5;
 const BARLINE_GAP = 0.3;
-const HEADING_BASELINE_Y = -1.85;
+const HEADING_BASELINE_Y = -2;
 const TEMPO_GAP = 0.3;
 
 const TIME_SIGNATURE_GLYPHS: Record<TimeSignature, Glyph[]> = {

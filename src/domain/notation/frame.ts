@@ -11,7 +11,7 @@ export const TIMING_STRIP_HEIGHT = 2.2;
 type VerticalRange = { top: number; bottom: number };
 
 /** Holds the staff, a bar number or tempo mark above it, and a grade's ring on a low note. */
-const MIN_MUSIC_RANGE: VerticalRange = { top: -3.4, bottom: STAFF_HEIGHT + 1 };
+const MIN_MUSIC_RANGE: VerticalRange = { top: -3.75, bottom: STAFF_HEIGHT + 1 };
 
 /** The vertical layout that the bars of a line or lesson share, so that their rows align. */
 export type Frame = {

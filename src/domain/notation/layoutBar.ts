@@ -7,7 +7,7 @@ import type { Frame } from "./frame";
 import { getBounds, moveShape, type Shape } from "./shapes";
 
 /** The smallest gap between the last symbol and the closing barline. */
-const BARLINE_CLEARANCE = 0.6;
+const BARLINE_CLEARANCE = 0.7;
 
 /** The geometry of one bar. x is 0 at its left edge. */
 export type BarLayout = {

@@ -2,7 +2,7 @@ import type { Pattern } from "../lesson/types";
 import { type CaptionOptions, engravePattern } from "./engraveBar";
 import { getFrame } from "./frame";
 import type { BarLayout } from "./layoutBar";
-import { breakIntoLines, getBarsPerLine, getMinLineWidth, layoutLines } from "./lines";
+import { breakIntoLines, getBarsPerLine, getMinLineWidth, layoutLine } from "./lines";
 
 // Points per staff space. A sheet is held in the hand, so it can be as small as a printed part.
 const MIN_LEGIBLE_SCALE = 6;
@@ -15,7 +15,12 @@ export function layoutSheet(
   captions: CaptionOptions,
 ): { lines: BarLayout[][]; scale: number } {
   const score = { bpm: pattern.bpm, bars: engravePattern(pattern, captions) };
-  const lines = breakIntoLines(score, getBarsPerLine(score, width / MIN_LEGIBLE_SCALE));
+  const barsPerLine = getBarsPerLine(score, width / MIN_LEGIBLE_SCALE);
+  const lines = breakIntoLines(score, barsPerLine);
   const scale = Math.min(MAX_SCALE, width / getMinLineWidth(lines));
-  return { lines: layoutLines(lines, width / scale, getFrame(score.bars)), scale };
+  const layouts = lines.map((line) => {
+    const frame = getFrame(line.map(({ engravedBar }) => engravedBar));
+    return layoutLine(line, barsPerLine, width / scale, frame);
+  });
+  return { lines: layouts, scale };
 }

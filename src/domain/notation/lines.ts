@@ -48,24 +48,26 @@ export function getBarsPerLine(score: Score, width: number, minCount = 1): numbe
   return count;
 }
 
-/** Gives each bar of a line the same width for its notes. A short last line is not stretched. */
-export function layoutLines(lines: Line[], width: number, frame: Frame): BarLayout[][] {
-  const barsPerLine = Math.max(...lines.map((line) => line.length));
-  return lines.map((line) => {
-    const openingWidth = sumOpeningWidths(line);
-    const musicWidth = Math.max(
-      (width - openingWidth) / barsPerLine,
-      (getMinLineWidth([line]) - openingWidth) / line.length,
-    );
-    return line.map((item, index) =>
-      layoutBar(item.engravedBar, {
-        width: getOpeningWidth(item) + musicWidth,
-        frame,
-        signs: item.signs,
-        isContinued: index < line.length - 1 && item.signs.endBarline === "single",
-      }),
-    );
-  });
+/** Gives each bar the same width for its notes. A line under `barsPerLine` bars ends early. */
+export function layoutLine(
+  line: Line,
+  barsPerLine: number,
+  width: number,
+  frame: Frame,
+): BarLayout[] {
+  const openingWidth = sumOpeningWidths(line);
+  const musicWidth = Math.max(
+    (width - openingWidth) / barsPerLine,
+    (getMinLineWidth([line]) - openingWidth) / line.length,
+  );
+  return line.map((item, index) =>
+    layoutBar(item.engravedBar, {
+      width: getOpeningWidth(item) + musicWidth,
+      frame,
+      signs: item.signs,
+      isContinued: index < line.length - 1 && item.signs.endBarline === "single",
+    }),
+  );
 }
 
 function getOpeningWidth({ engravedBar, signs }: Line[number]): number {

@@ -63,11 +63,11 @@ function createStem(baseNote: Note, tick: number, { isUp, tipY, left, right }: S
   return createRectangle("stem", tick, { left, top, right, bottom });
 }
 
-export function createLedgerLine(notehead: Shape, y: number): Shape {
-  return createRectangle("ledgerLine", notehead.tick, {
-    left: notehead.left - LEDGER_LINE_EXTENSION,
+export function createLedgerLine(symbol: Shape, y: number): Shape {
+  return createRectangle("ledgerLine", symbol.tick, {
+    left: symbol.left - LEDGER_LINE_EXTENSION,
     top: y - LEDGER_LINE_THICKNESS / 2,
-    right: notehead.right + LEDGER_LINE_EXTENSION,
+    right: symbol.right + LEDGER_LINE_EXTENSION,
     bottom: y + LEDGER_LINE_THICKNESS / 2,
   });
 }

@@ -1,6 +1,7 @@
 import { engraveDots } from "./chords";
-import { DOWNBEAT_INDENT } from "./dimensions";
+import { DOWNBEAT_INDENT, STAFF_HEIGHT } from "./dimensions";
 import { MUSIC_GLYPHS } from "./glyphs.generated";
+import { createLedgerLine } from "./noteheads";
 import type { NoteValue, RhythmEvent } from "./rhythm";
 import { centerGlyph, type Glyph, moveShape, type Part, type Shape } from "./shapes";
 
@@ -9,7 +10,7 @@ export type RestLevel = Part | "center";
 
 const RESTS: Record<NoteValue, { glyph: Glyph; baselineY: Record<RestLevel, number> }> = {
   whole: { glyph: MUSIC_GLYPHS.restWhole, baselineY: { hands: 1, center: 1, feet: 1 } },
-  half: { glyph: MUSIC_GLYPHS.restHalf, baselineY: { hands: 1, center: 2, feet: 4 } },
+  half: { glyph: MUSIC_GLYPHS.restHalf, baselineY: { hands: 1, center: 2, feet: 5 } },
   quarter: { glyph: MUSIC_GLYPHS.restQuarter, baselineY: { hands: 1, center: 2, feet: 5 } },
   eighth: { glyph: MUSIC_GLYPHS.rest8th, baselineY: { hands: 1, center: 2, feet: 5 } },
   sixteenth: { glyph: MUSIC_GLYPHS.rest16th, baselineY: { hands: 0, center: 2, feet: 5 } },
@@ -26,5 +27,6 @@ export function engraveRest(event: RhythmEvent, level: RestLevel): Shape[] {
     return [moveShape(rest, WHOLE_REST_SHIFT, WHOLE_REST_SHIFT)];
   }
   const rest = centerGlyph("rest", event.tick, glyph, y);
+  if (event.value === "half" && y > STAFF_HEIGHT) return [rest, createLedgerLine(rest, y)];
   return event.isDotted ? [rest, ...engraveDots(event.tick, [y - 0.5], [rest])] : [rest];
 }

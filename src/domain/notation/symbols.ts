@@ -2,7 +2,7 @@ import { TICKS_PER_QUARTER, type TimeSignature } from "../lesson/meter";
 import { parseSteps } from "../lesson/stepNotation";
 import type { DrumVoice } from "../lesson/voices";
 import { getBar, splitIntoBars } from "./bars";
-import { engraveBarline, engraveOpening, engraveStaffLines } from "./barSigns";
+import { engraveOpening, engraveStaffLines } from "./barSigns";
 import { STAFF_HEIGHT } from "./dimensions";
 import { engraveBar } from "./engraveBar";
 import { type Box, getBounds, moveShape, type Shape } from "./shapes";
@@ -52,7 +52,6 @@ const EXAMPLES = {
   "3/4": () => engraveMeter("3/4"),
   "6/8": () => engraveMeter("6/8"),
   percussionClef: () => engraveOpening({ number: 1, timeSig: "4/4" }, { hasClef: true }).shapes,
-  repeat: () => engraveBarline("repeat"),
   quarterNote: () => engraveExcerpt("snare | x . . . |"),
   eighthNote: () => engraveExcerpt("snare | .x . . . |", { tick: 240 }),
   eighthNotes: () => engraveExcerpt("snare | xx . . . |"),
