@@ -1,3 +1,4 @@
+import type { Refusal } from "@/domain/account/refusal";
 import type { DrumTiming } from "@/domain/grading/types";
 import { getWeekStart, type LocalDate, shiftDate } from "@/domain/progress/dates";
 import type { DrumWeek, DurationSecByDate, History } from "@/domain/progress/history";
@@ -6,7 +7,6 @@ import type { PracticeSession } from "@/domain/progress/types";
 import { TREND_WEEK_COUNT, type WeekTotals } from "@/domain/progress/weeks";
 
 import type { Sql } from "./database";
-import type { Refusal } from "./syncQueue";
 
 export async function readHistory(sql: Sql, ownerId: string, today: LocalDate): Promise<History> {
   // Each range has a margin on both sides, because a change of zone moves the date either way.
@@ -36,8 +36,12 @@ function listStreaks(sql: Sql, ownerId: string, minLastDate: LocalDate) {
   );
 }
 
+export function readMonthDurations(sql: Sql, ownerId: string, monthStart: LocalDate) {
+  return readDayDurations(sql, ownerId, monthStart, shiftDate(monthStart, { months: 1 }));
+}
+
 /** Covers `startDate` up to, but not including, `endDate`. */
-export async function readDayDurations(
+async function readDayDurations(
   sql: Sql,
   ownerId: string,
   startDate: LocalDate,
@@ -122,6 +126,6 @@ export async function listDaySessions(
   return rows.map(({ json, sequence, code, field }) => ({
     session: JSON.parse(json),
     isQueued: sequence !== null,
-    refusal: code === null ? null : { code, field: field ?? undefined },
+    refusal: code === null ? null : { code, field },
   }));
 }

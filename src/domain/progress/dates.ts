@@ -75,10 +75,15 @@ export function formatMonth(date: LocalDate): string {
   return parseDate(date).toFormat("LLLL yyyy");
 }
 
-/** Returns "This week", "Last week" or "Week of 14 Dec". */
+/** Returns "this week", "last week" or "the week of 14 Dec". */
 export function formatWeek(weekStart: LocalDate, today: LocalDate): string {
   const currentWeekStart = getWeekStart(today);
-  if (weekStart === currentWeekStart) return "This week";
-  if (weekStart === shiftDate(currentWeekStart, { weeks: -1 })) return "Last week";
-  return `Week of ${formatShortDate(weekStart)}`;
+  if (weekStart === currentWeekStart) return "this week";
+  if (weekStart === shiftDate(currentWeekStart, { weeks: -1 })) return "last week";
+  return `the week of ${formatShortDate(weekStart)}`;
+}
+
+/** Returns "18:05" for an ISO 8601 `instant`, in the device's current zone. */
+export function formatTimeOfDay(instant: string): string {
+  return DateTime.fromISO(instant, { locale: LOCALE }).toFormat("HH:mm");
 }

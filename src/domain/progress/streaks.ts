@@ -1,3 +1,4 @@
+import { formatCount } from "../text/formatCount";
 import { type LocalDate, shiftDate } from "./dates";
 
 /** The practice that makes a day count toward a streak. The `extend_streak` trigger repeats it. */
@@ -27,7 +28,11 @@ export function countCurrentStreakDays(streaks: readonly Streak[], today: LocalD
   return streak?.dayCount ?? 0;
 }
 
-/** Rounds up, so that it is 0 only once the goal is reached. */
-export function countMinutesToGoal(durationSec: number): number {
-  return Math.ceil(Math.max(0, DAILY_GOAL_SEC - durationSec) / 60);
+/** Says what today still needs. `streakDayCount` includes today once its goal is reached. */
+export function describeDailyGoal(streakDayCount: number, todayDurationSec: number): string {
+  if (todayDurationSec >= DAILY_GOAL_SEC) return "Today’s 5 minutes are done";
+  const minuteCount = Math.ceil((DAILY_GOAL_SEC - todayDurationSec) / 60);
+  const remainder = formatCount(minuteCount, todayDurationSec > 0 ? "more minute" : "minute");
+  const outcome = streakDayCount > 0 ? `makes it ${streakDayCount + 1}` : "starts it";
+  return `${remainder} today ${outcome}`;
 }

@@ -1,8 +1,8 @@
-import { floorAccuracy } from "../grading/labels";
 import type { Profile } from "../grading/types";
 import { getWeekStart, type LocalDate, shiftDate } from "./dates";
 
 export const TREND_WEEK_COUNT = 12;
+const MIN_TREND_WEEK_COUNT = 6;
 
 /** The sums over one week's sessions on one profile. */
 export type WeekTotals = {
@@ -36,29 +36,28 @@ export function summarizeWeek(totals: readonly WeekTotals[], weekStart: LocalDat
   return { weekStart, durationSec, accuracy: noteCount === 0 ? null : accuracySum / noteCount };
 }
 
-/** Returns `TREND_WEEK_COUNT` consecutive weeks, ending with the week of `today`. */
+/**
+ * Returns the Mondays that the charts show, ending with that of `today`. A short history omits the
+ * weeks before `firstDate`, down to `MIN_TREND_WEEK_COUNT`.
+ */
+function listTrendWeekStarts(firstDate: LocalDate, today: LocalDate): LocalDate[] {
+  const currentWeekStart = getWeekStart(today);
+  const firstWeekStart = getWeekStart(firstDate);
+  const weekStarts = Array.from({ length: TREND_WEEK_COUNT }, (_, index) =>
+    shiftDate(currentWeekStart, { weeks: -index }),
+  );
+  return weekStarts
+    .filter((weekStart, index) => index < MIN_TREND_WEEK_COUNT || weekStart >= firstWeekStart)
+    .reverse();
+}
+
 export function listTrendWeeks(
-  totals: readonly WeekTotals[],
+  { firstDate, recentWeeks }: { firstDate: LocalDate | null; recentWeeks: readonly WeekTotals[] },
   today: LocalDate,
   filter: ProfileFilter,
 ): WeekSummary[] {
-  const includedTotals = totals.filter(({ profile }) => filter === "all" || profile === filter);
-  const firstWeekStart = shiftDate(getWeekStart(today), { weeks: 1 - TREND_WEEK_COUNT });
-  return Array.from({ length: TREND_WEEK_COUNT }, (_, weeks) =>
-    summarizeWeek(includedTotals, shiftDate(firstWeekStart, { weeks })),
+  const totals = recentWeeks.filter(({ profile }) => filter === "all" || profile === filter);
+  return listTrendWeekStarts(firstDate ?? today, today).map((weekStart) =>
+    summarizeWeek(totals, weekStart),
   );
-}
-
-/**
- * Returns the displayed accuracy of `weeks[index]` minus that of the practised week before it,
- * or null when either is missing.
- */
-export function getAccuracyChange(weeks: readonly WeekSummary[], index: number): number | null {
-  const accuracy = weeks[index]?.accuracy ?? null;
-  const previousAccuracy = weeks
-    .slice(0, index)
-    .flatMap((week) => week.accuracy ?? [])
-    .at(-1);
-  if (accuracy === null || previousAccuracy === undefined) return null;
-  return floorAccuracy(accuracy) - floorAccuracy(previousAccuracy);
 }

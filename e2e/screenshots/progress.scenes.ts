@@ -1,0 +1,72 @@
+import type { Page } from "@playwright/test";
+
+import { createTestRun } from "@test/records";
+
+import { launchSignedIn } from "../support/account";
+import { getButton, launchAsGuest, openTab } from "../support/app";
+import { expect } from "../support/fixtures";
+import { addSampleHistory, saveRun } from "../support/history";
+import { scene } from "./scene";
+
+/** Returns `dailyMinutes` with one practice day in each week. */
+function spreadOverWeeks(weeklyMinutes: number[]): number[] {
+  return weeklyMinutes.flatMap((minutes) => [0, 0, 0, 0, 0, 0, minutes]);
+}
+
+async function saveRunToday(page: Page, overrides: Parameters<typeof createTestRun>[0] = {}) {
+  const localDate = await page.evaluate(() => new Date().toLocaleDateString("en-CA"));
+  await saveRun(
+    page,
+    createTestRun({ localDate, startedAt: new Date().toISOString(), ...overrides }),
+  );
+}
+
+async function openLastDay(page: Page) {
+  await getButton(page, /^\w+day \d+ \w+, /)
+    .last()
+    .click();
+}
+
+scene("first use of Progress", async ({ page, capture }) => {
+  await launchAsGuest(page);
+  await openTab(page, "Progress");
+  await capture("progress-empty");
+  await saveRunToday(page);
+  await capture("progress-one-session");
+});
+
+scene("Progress after ten weeks", async ({ page, capture }) => {
+  await launchAsGuest(page);
+  await addSampleHistory(page, { passedLessonCount: 11 });
+  await openTab(page, "Progress");
+  await capture("progress-filled");
+  await page.getByRole("radio", { name: "Expert" }).click();
+  await page.getByRole("img", { name: /^Week of .* min$/ }).scrollIntoViewIfNeeded();
+  await capture("progress-calendar");
+});
+
+scene("Progress with weeks of no practice", async ({ page, capture }) => {
+  await launchAsGuest(page);
+  await openTab(page, "Progress");
+  await addSampleHistory(page, { dailyMinutes: spreadOverWeeks([20, ...Array(14).fill(0)]) });
+  await capture("progress-long-break");
+  await addSampleHistory(page, {
+    dailyMinutes: spreadOverWeeks([12, 20, 16, 0, 0, 9, 0, 25, 31, 0]),
+  });
+  await capture("progress-gaps");
+});
+
+scene("a day's sessions in each sync state", async ({ page, context, capture }) => {
+  await launchSignedIn(page);
+  await addSampleHistory(page, { dailyMinutes: [6], passedLessonCount: 0 });
+  await saveRunToday(page, { bpm: 9000 });
+  await openTab(page, "Progress");
+  await openLastDay(page);
+  await expect(page.getByText("Not synced")).toBeVisible();
+  await context.setOffline(true);
+  await saveRunToday(page, {
+    lessonTitle: "Half-time shuffle with ghost notes and r",
+    accuracy: 96,
+  });
+  await capture("progress-day");
+});

@@ -1,0 +1,2 @@
+export { LicencesScreen } from "./screens/LicencesScreen";
+export { SettingsScreen } from "./screens/SettingsScreen";
