@@ -76,3 +76,15 @@ export async function playOnKit(page: Page, performance: Performance = {}) {
   await startRun(page);
   await waitForResults(page);
 }
+
+/** Taps the tempo slider at `tempoPct`, which is the starting tempo when Speed Builder is on. */
+export async function setTempo(page: Page, tempoPct: number) {
+  const slider = page.getByRole("slider", { name: "tempo" });
+  const position = await slider.evaluate((element, value) => {
+    const min = Number(element.ariaValueMin);
+    const max = Number(element.ariaValueMax);
+    return { x: (element.clientWidth * (value - min)) / (max - min), y: element.clientHeight / 2 };
+  }, tempoPct);
+  await slider.click({ position });
+  await expect(slider).toHaveAttribute("aria-valuenow", String(tempoPct));
+}

@@ -1,1 +1,2 @@
 export { useHandsFree } from "./hooks/useHandsFree";
+export { PlayerScreen } from "./screens/PlayerScreen";

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Column, IconButton, Row, Text } from "@/components/ui";
+import { findLesson } from "@/content/catalog";
+import { getPlayedBpm } from "@/domain/run/tempo";
+import { formatCoursePosition } from "@/features/courses";
+import { useStackNavigation } from "@/routes";
+import { sizes } from "@/theme";
+
+import type { Player } from "../hooks/usePlayer";
+import { useSnapshot } from "../hooks/useSnapshot";
+
+type PlayerHeaderProps = {
+  player: Player;
+  /** Shows the bar and tempo under the title, instead of the course. */
+  hasPosition?: boolean;
+  children: ReactNode;
+};
+
+export function PlayerHeader({ player, hasPosition, children }: PlayerHeaderProps) {
+  const navigation = useStackNavigation();
+  const { id, title } = player.lesson;
+  const catalogLesson = findLesson(id);
+  const origin = catalogLesson ? formatCoursePosition(catalogLesson) : "Your groove";
+  return (
+    <Row gap="md" style={styles.header}>
+      <IconButton icon="close" label="Close lesson" onPress={navigation.goBack} />
+      <Column flex={1}>
+        <Text variant="titleSmall" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="bodySmall" color="muted" numberOfLines={1}>
+          {hasPosition ? <Position player={player} /> : origin}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+function Position({ player: { lesson, run } }: { player: Player }) {
+  const bar = useSnapshot(run.position, "bar");
+  const tempoPct = useSnapshot(run.position, "tempoPct");
+  return `Bar ${bar} of ${lesson.bars} · ${Math.round(getPlayedBpm(lesson.bpm, tempoPct))} BPM`;
+}
+
+const styles = StyleSheet.create({ header: { minHeight: sizes.header } });

@@ -1,0 +1,81 @@
+import { View } from "react-native";
+
+import { Column, Row, Text } from "@/components/ui";
+import { formatAccuracy } from "@/domain/grading/labels";
+import { PASS_ACCURACY } from "@/domain/grading/score";
+import type { RepetitionScore } from "@/domain/run/result";
+import { REQUIRED_GOOD_REPETITIONS } from "@/domain/run/speedBuilder";
+import { FULL_TEMPO_PCT } from "@/domain/run/tempo";
+import { createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
+
+import type { Player } from "../hooks/usePlayer";
+import { useSnapshot } from "../hooks/useSnapshot";
+
+const MIN_THREE_SCORES_WIDTH = 375;
+
+/** Speed Builder's progress or the loop's pass number, and the latest scores. */
+export function RepetitionStatus({ player: { run, options } }: { player: Player }) {
+  const styles = useStyles();
+  const scoreCount = useWindowLayout().width >= MIN_THREE_SCORES_WIDTH ? 3 : 2;
+  const repetitions = useSnapshot(run.position, "recentRepetitions").slice(-scoreCount);
+  const tempoPct = useSnapshot(run.position, "tempoPct");
+  const goodCount = useSnapshot(run.position, "goodRepetitionCount");
+  const latest = repetitions.at(-1);
+  const speedBuilderProgress =
+    tempoPct === FULL_TEMPO_PCT
+      ? "Full tempo"
+      : `${goodCount} of ${REQUIRED_GOOD_REPETITIONS} good passes`;
+  return (
+    <Row gap="xs" justify="space-between">
+      <Column accessible style={styles.summary}>
+        <Text variant="overline" color="muted" numberOfLines={1}>
+          {options.isSpeedBuilderOn ? `Speed Builder · ${tempoPct}%` : "Loop"}
+        </Text>
+        <Text variant="rowTitle" numberOfLines={1}>
+          {options.isSpeedBuilderOn
+            ? speedBuilderProgress
+            : `Pass ${(latest?.repetitionNumber ?? 0) + 1}`}
+        </Text>
+      </Column>
+      <Row gap="xs">
+        {repetitions.map((repetition) => (
+          <Score
+            key={repetition.repetitionNumber}
+            repetition={repetition}
+            isLatest={repetition === latest}
+          />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+function Score({ repetition, isLatest }: { repetition: RepetitionScore; isLatest: boolean }) {
+  const styles = useStyles();
+  const text = formatAccuracy(repetition.accuracy);
+  const latestStyle = repetition.accuracy >= PASS_ACCURACY ? styles.passing : styles.failing;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Pass ${repetition.repetitionNumber}: ${text}`}
+      style={[styles.score, isLatest && latestStyle]}
+    >
+      <Text variant={isLatest ? "titleSmall" : "label"} color={isLatest ? "onGrade" : "muted"}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  summary: { flexShrink: 1, marginRight: spacing.sm },
+  score: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+  },
+  passing: { backgroundColor: colors.perfect },
+  failing: { backgroundColor: colors.missed },
+}));

@@ -1,0 +1,35 @@
+import { useCallback, useMemo, useState } from "react";
+
+import { getPlayableProfile } from "@/domain/entitlement/freeTier";
+import type { Drill } from "@/domain/run/drill";
+import { clampStartTempo } from "@/domain/run/speedBuilder";
+import { FULL_TEMPO_PCT } from "@/domain/run/tempo";
+import type { RunOptions } from "@/domain/run/types";
+import { selectIsPro } from "@/store/entitlementSlice";
+import { useAppSelector } from "@/store/hooks";
+import { selectSettings } from "@/store/settingsSlice";
+
+/** Holds the user's choices, and derives from them the options that a run is allowed to use. */
+export function useRunOptions(initialDrill: Drill = {}) {
+  const { defaultProfile } = useAppSelector(selectSettings);
+  const isPro = useAppSelector(selectIsPro);
+  // The default is read once: a change that syncs from another device must not restart a run.
+  const [initialProfile] = useState(defaultProfile);
+  const [drill, setDrill] = useState(initialDrill);
+
+  const options = useMemo((): RunOptions => {
+    const { tempoPct = FULL_TEMPO_PCT, profile = initialProfile } = drill;
+    return {
+      ...drill,
+      profile: getPlayableProfile(profile, isPro),
+      tempoPct: drill.isSpeedBuilderOn ? clampStartTempo(tempoPct) : tempoPct,
+    };
+  }, [drill, initialProfile, isPro]);
+
+  const changeOptions = useCallback(
+    (changes: Drill) => setDrill((current) => ({ ...current, ...changes })),
+    [],
+  );
+
+  return { options, changeOptions };
+}

@@ -1,0 +1,84 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Column, Row } from "@/components/ui";
+import { KitChip } from "@/features/kit";
+import { spacing, useWindowLayout } from "@/theme";
+
+import { CalibrationOffer } from "../components/CalibrationOffer";
+import { LoopStrip } from "../components/LoopStrip";
+import { PhoneTransport } from "../components/PhoneTransport";
+import { PlayerHeader } from "../components/PlayerHeader";
+import { PlayerNotices } from "../components/PlayerNotices";
+import { PlayerPads } from "../components/PlayerPads";
+import { ProfilePicker } from "../components/ProfilePicker";
+import { QuickToggles } from "../components/QuickToggles";
+import { ScorePanel } from "../components/ScorePanel";
+import { ScoreToolbar } from "../components/ScoreToolbar";
+import { TempoCard } from "../components/TempoCard";
+import type { Player } from "../hooks/usePlayer";
+
+/** More pads than this do not fit one row, and appear only once the run starts. */
+const MAX_WARM_UP_PAD_COUNT = 5;
+
+/** A phone before a run and while it is paused. */
+export function PhoneSetupLayout({ player }: { player: Player }) {
+  const { isLandscape } = useWindowLayout();
+  const hasWarmUpPads =
+    player.status === "ready" && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
+  const toolbar = <ScoreToolbar player={player} />;
+  const controls = (
+    <>
+      <LoopStrip player={player} />
+      <TempoCard player={player} />
+      <ProfilePicker player={player} />
+      <QuickToggles player={player} />
+      <CalibrationOffer player={player} />
+    </>
+  );
+  const footer = (
+    <>
+      {hasWarmUpPads && (
+        <View style={styles.pads}>
+          <PlayerPads player={player} />
+        </View>
+      )}
+      <PhoneTransport player={player} />
+    </>
+  );
+
+  return (
+    <Column flex={1} gap="sm">
+      <PlayerHeader player={player}>
+        <KitChip />
+      </PlayerHeader>
+      {isLandscape ? (
+        <Row flex={1} align="stretch" gap="lg">
+          <Column flex={1} gap="sm">
+            <ScorePanel player={player} header={toolbar} />
+            {footer}
+          </Column>
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+            <PlayerNotices player={player} />
+            {controls}
+          </ScrollView>
+        </Row>
+      ) : (
+        <>
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.content}>
+            <PlayerNotices player={player} />
+            <ScorePanel player={player} header={toolbar} style={styles.score} />
+            {controls}
+          </ScrollView>
+          {footer}
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.sm + spacing.xxs },
+  score: { minHeight: 200 },
+  pads: { height: 56 },
+});

@@ -1,0 +1,74 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
+import { type GestureResponderEvent, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Column } from "@/components/ui";
+import { StrayNotice } from "@/features/kit";
+import type { ScreenProps } from "@/routes";
+import { createStylesHook, spacing, ThemeProvider, useWindowLayout } from "@/theme";
+
+import { PlayerSheets } from "../components/PlayerSheets";
+import { type Player, usePlayer } from "../hooks/usePlayer";
+import { PhoneRunLayout } from "../layouts/PhoneRunLayout";
+import { PhoneSetupLayout } from "../layouts/PhoneSetupLayout";
+import { TabletLayout } from "../layouts/TabletLayout";
+
+export function PlayerScreen({ route }: ScreenProps<"Player">) {
+  const player = usePlayer(route.params);
+  const isFocused = useIsFocused();
+  // Also before a run: a drummer who starts hands-free never touches the screen.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <ThemeProvider scheme="dark">
+      {isFocused && <StatusBar style="light" />}
+      <PlayerFrame player={player} />
+      <PlayerSheets player={player} />
+    </ThemeProvider>
+  );
+}
+
+function PlayerFrame({ player }: { player: Player }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isTablet } = useWindowLayout();
+  const { status, pauseReason, padsRef } = player;
+  const gutter = isTablet ? spacing.xl : spacing.lg;
+  const padding = {
+    paddingTop: insets.top + spacing.xs,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingLeft: Math.max(insets.left, gutter),
+    paddingRight: Math.max(insets.right, gutter),
+  };
+  const isSettingUp =
+    status === "ready" || (status === "paused" && pauseReason !== "disconnection");
+  const PhoneLayout = isSettingUp ? PhoneSetupLayout : PhoneRunLayout;
+
+  function forwardTouchesToPads(event: GestureResponderEvent) {
+    padsRef.current?.handleTouches(event);
+    return false;
+  }
+
+  return (
+    <View
+      testID="player"
+      style={[styles.screen, padding]}
+      onStartShouldSetResponderCapture={forwardTouchesToPads}
+    >
+      <Column flex={1}>
+        {isTablet ? <TabletLayout player={player} /> : <PhoneLayout player={player} />}
+        <View style={player.isRunning && styles.floating}>
+          <StrayNotice onOpen={player.pauseRun} />
+        </View>
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.screen },
+  // Out of the flow, so that the staff does not move when the notice appears mid-run.
+  floating: { position: "absolute", left: 0, right: 0, bottom: 0 },
+}));
