@@ -22,6 +22,7 @@ export function LessonActions({ playback, mainAction }: LessonActionsProps) {
           variant="secondary"
           icon={isPlaying ? "stop" : "headset-outline"}
           label={isPlaying ? "Stop" : "Listen"}
+          accessibilityLabel={isPlaying ? "Stop listening" : "Listen to the lesson"}
           onPress={togglePlayback}
           style={styles.listen}
         />
