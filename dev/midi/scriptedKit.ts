@@ -11,12 +11,15 @@ import type { KitSource } from "@/services/midi/sourceDiscovery";
 
 import { encodeBlePacket } from "./blePacket";
 import { createFakeMidiInput } from "./fakeMidiInput";
+import type { Stroke } from "./performance";
 import { createScriptedDrummer } from "./scriptedDrummer";
 
 const DEFAULT_KIT: KitIdentity = { name: "TD-17", transport: "usb" };
 /** General MIDI's channel 10. */
 const DRUM_CHANNEL_INDEX = 9;
 const DEFAULT_VELOCITY = 100;
+
+type StrokeOutput = (stroke: Stroke) => void;
 
 export type ScriptedKit = ReturnType<typeof createScriptedKit>;
 
@@ -30,9 +33,11 @@ export function createScriptedKit(clock: Clock) {
     bluetooth: createFakeMidiInput("bleMidi"),
   };
   const connection = createKitConnection(inputs);
-  const drummer = createScriptedDrummer(clock, ({ voice, velocity, timeMs }) =>
-    sendNote(DEFAULT_NOTES[voice], velocity, timeMs),
-  );
+  let strokeOutput: StrokeOutput | null = null;
+  const drummer = createScriptedDrummer(clock, (stroke) => {
+    if (strokeOutput) strokeOutput(stroke);
+    else sendNote(DEFAULT_NOTES[stroke.voice], stroke.velocity, stroke.timeMs);
+  });
 
   function sendMessage(bytes: number[], timestampMs = clock.getTimeMs()) {
     inputs.system.sendPacket({ bytes, timestampMs });
@@ -61,6 +66,10 @@ export function createScriptedKit(clock: Clock) {
     observeAudio: drummer.observeAudio,
     setPerformance: drummer.setPerformance,
     setClickResponse: drummer.setClickResponse,
+    /** Sends the strokes of a performance to `output`, such as the pads, instead of over MIDI. */
+    setStrokeOutput(output: StrokeOutput | null) {
+      strokeOutput = output;
+    },
     plugIn,
     /** Plugs a kit in and connects to it, as if the user had picked it in Kit Connect. */
     connect: (identity?: Partial<KitIdentity>) => connection.connect(plugIn(identity)),

@@ -31,7 +31,7 @@ type CalibrationFlowProps = { stepIndex: number | null; onDone: () => void };
 
 /** Calibrates the active input on the current audio route. A change of either starts it anew. */
 export function CalibrationFlow(props: CalibrationFlowProps) {
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const input = useActiveInput();
   return (
     <InputCalibration key={`${input.id} ${getRouteId(input.route)}`} input={input} {...props} />

@@ -24,7 +24,7 @@ import { SubstitutePicker } from "./SubstitutePicker";
 const MIN_HEIGHT_FOR_SUMMARY = 700;
 
 export function DrumCheckStep({ kit, onDone }: { kit: KitIdentity; onDone: () => void }) {
-  useKeepAwake();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { height, isLandscape, isTablet } = useWindowLayout();
   const [state, setState] = useDrumCheck(kit);
   const [missingVoice, setMissingVoice] = useState<DrumVoice | null>(null);
