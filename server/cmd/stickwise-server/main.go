@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"io"
 	"log/slog"
 	"net"
 	"os"
@@ -19,16 +20,15 @@ import (
 )
 
 func main() {
-	if err := run(); err != nil {
-		newLogger(slog.LevelError).Error("server failed", "error", err)
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	if err := run(ctx, os.Stdout); err != nil {
+		newLogger(os.Stdout, slog.LevelError).Error("server failed", "error", err)
 		os.Exit(1)
 	}
 }
 
-func run() error {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	defer stop()
-
+func run(ctx context.Context, logOutput io.Writer) error {
 	settings, err := env.ParseAs[settings]()
 	if err != nil {
 		return err
@@ -47,7 +47,7 @@ func run() error {
 	}
 	defer pool.Close()
 
-	logger := newLogger(settings.LogLevel)
+	logger := newLogger(logOutput, settings.LogLevel)
 	instance, err := app.New(ctx, app.Config{
 		Pool:           pool,
 		Logger:         logger,
@@ -69,6 +69,6 @@ func run() error {
 	return instance.Serve(ctx, listener)
 }
 
-func newLogger(level slog.Level) *slog.Logger {
-	return slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: level}))
+func newLogger(output io.Writer, level slog.Level) *slog.Logger {
+	return slog.New(slog.NewJSONHandler(output, &slog.HandlerOptions{Level: level}))
 }

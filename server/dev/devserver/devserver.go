@@ -43,6 +43,7 @@ type Server struct {
 	Mailbox *mailbox.Mailbox
 	Store   *fakestore.Store
 
+	now   func() time.Time
 	group *errgroup.Group
 }
 
@@ -113,6 +114,7 @@ func (s *Server) newApp(ctx context.Context, options Options) (*app.App, error) 
 	if options.ConfigureApp != nil {
 		options.ConfigureApp(&config)
 	}
+	s.now = config.Now
 	instance, err := app.New(ctx, config)
 	if err != nil {
 		return nil, err

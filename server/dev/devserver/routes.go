@@ -3,7 +3,6 @@ package devserver
 import (
 	"encoding/json"
 	"net/http"
-	"time"
 )
 
 func (s *Server) addDevRoutes(next http.Handler) http.Handler {
@@ -23,7 +22,7 @@ func (s *Server) listMail(w http.ResponseWriter, r *http.Request) {
 
 // expirePurchase ends a purchase in the fake store and, if an account holds it, notifies that account of the lapse.
 func (s *Server) expirePurchase(w http.ResponseWriter, r *http.Request) {
-	purchaseID, now := r.PathValue("purchaseId"), time.Now()
+	purchaseID, now := r.PathValue("purchaseId"), s.now()
 	s.Store.SetExpiry(purchaseID, now)
 	_, err := s.Pool.Exec(r.Context(), `
 		WITH expired AS (UPDATE purchases SET expires_at = $2 WHERE id = $1 RETURNING user_id)

@@ -23,7 +23,8 @@ var timeFormats = openapi3.WithStringFormatValidators(map[string]openapi3.String
 })
 
 // Decode parses data as the generated type T, after validating it against the schema of the same name.
-func Decode[T any](data []byte) (T, error) {
+// The path of a refused field starts with pathPrefix.
+func Decode[T any](data []byte, pathPrefix ...string) (T, error) {
 	var result T
 	var value any
 	if err := json.Unmarshal(data, &value); err != nil {
@@ -32,7 +33,7 @@ func Decode[T any](data []byte) (T, error) {
 
 	schema := GetSchema(reflect.TypeFor[T]().Name())
 	value = normalizeValue(value, schema)
-	if err := ValidateValue(value, schema); err != nil {
+	if err := ValidateValue(value, schema, pathPrefix...); err != nil {
 		return result, err
 	}
 

@@ -54,7 +54,7 @@ func (h *handler) adoptGuestSettings(r *http.Request, data json.RawMessage) erro
 	if data == nil {
 		return nil
 	}
-	settings, err := api.Decode[api.GuestSettings](data)
+	settings, err := api.Decode[api.GuestSettings](data, "settings")
 	if err != nil {
 		return err
 	}
