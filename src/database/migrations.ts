@@ -55,12 +55,13 @@ CREATE TABLE compositions (
 );
 
 CREATE TABLE losing_versions (
+  id INTEGER PRIMARY KEY,
   owner_id TEXT NOT NULL,
-  composition_id TEXT NOT NULL,
-  updated_at TEXT NOT NULL,
-  -- NULL once resolved. The row stays, because a retried push reports the version again.
-  json TEXT,
-  PRIMARY KEY (owner_id, composition_id, updated_at)
+  json TEXT NOT NULL,
+  -- A resolved row stays, because a retried push reports the version again.
+  is_resolved INTEGER NOT NULL DEFAULT 0,
+  -- Not updatedAt: two devices can give different versions the same one.
+  UNIQUE (owner_id, json)
 );
 
 CREATE TABLE sync_queue (

@@ -5,7 +5,11 @@ import {
   storeLocalVersion,
 } from "@/database/compositions";
 import type { Sql } from "@/database/database";
-import { addLosingVersion, resolveLosingVersion } from "@/database/losingVersions";
+import {
+  addLosingVersion,
+  type LosingVersion,
+  resolveLosingVersion,
+} from "@/database/losingVersions";
 import type { Composition } from "@/domain/composition/types";
 import {
   type CompositionDraft,
@@ -121,7 +125,7 @@ export function deleteComposition(id: string): AppThunk {
 }
 
 /** Saves `version` as a new composition. With `limitReached`, it stays on offer. */
-export function keepLosingVersion(version: Composition): AppThunk<Promise<SaveOutcome>> {
+export function keepLosingVersion(version: LosingVersion): AppThunk<Promise<SaveOutcome>> {
   return editCompositions(async (transaction) => {
     const { sql, ownerId, canAdd } = transaction;
     if (!canAdd) return "limitReached";
@@ -130,7 +134,7 @@ export function keepLosingVersion(version: Composition): AppThunk<Promise<SaveOu
   });
 }
 
-export function discardLosingVersion(version: Composition): AppThunk {
+export function discardLosingVersion(version: LosingVersion): AppThunk {
   return editCompositions(async ({ sql, ownerId }) => {
     await resolveLosingVersion(sql, ownerId, version);
   });

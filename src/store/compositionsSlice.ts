@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { listCompositions, type SavedComposition } from "@/database/compositions";
-import { listLosingVersions } from "@/database/losingVersions";
-import type { Composition } from "@/domain/composition/types";
+import { listLosingVersions, type LosingVersion } from "@/database/losingVersions";
 
 import { ownerChanged } from "./accountSlice";
 import { loadOwnerData } from "./ownerData";
@@ -12,7 +11,7 @@ type CompositionsState = {
   /** Last edited first, without the deleted ones. */
   saved: SavedComposition[];
   /** Versions that lost a conflict, to offer as copies. The winner can be a deletion. */
-  losingVersions: Composition[];
+  losingVersions: LosingVersion[];
 };
 
 const initialState: CompositionsState = { saved: [], losingVersions: [] };
