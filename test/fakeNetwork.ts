@@ -11,6 +11,8 @@ export type FakeNetwork = Network & {
   setOnline(isOnline: boolean): void;
   /** Answers the requests whose URL starts with `path`, until it is called with null. */
   stubResponse(response: StubbedResponse | null): void;
+  /** Runs `task` after the server handles the next request. The response is lost if it rejects. */
+  delayNextResponse(task: () => Promise<unknown>): void;
 };
 
 /** Pass one `server` to two networks to connect two devices. */
@@ -18,12 +20,17 @@ export function createFakeNetwork(server = createMemoryServer()): FakeNetwork {
   const changes = createEmitter<boolean>();
   let isOnline = true;
   let stub: StubbedResponse | null = null;
+  const delayTasks: (() => Promise<unknown>)[] = [];
   return {
     server,
     async sendRequest(config) {
       if (!isOnline) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
-      if (!stub || !config.url?.startsWith(stub.path)) return server.sendRequest(config);
-      return { status: stub.status, data: stub.data, statusText: "", headers: {}, config };
+      if (stub && config.url?.startsWith(stub.path)) {
+        return { status: stub.status, data: stub.data, statusText: "", headers: {}, config };
+      }
+      const response = await server.sendRequest(config);
+      await delayTasks.shift()?.();
+      return response;
     },
     openSocket: server.openSocket,
     subscribe(listener) {
@@ -36,6 +43,9 @@ export function createFakeNetwork(server = createMemoryServer()): FakeNetwork {
     },
     stubResponse(response) {
       stub = response;
+    },
+    delayNextResponse(task) {
+      delayTasks.push(task);
     },
   };
 }

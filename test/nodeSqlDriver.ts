@@ -1,18 +1,23 @@
 import { DatabaseSync } from "node:sqlite";
 
+import { createEmitter, type Unsubscribe } from "@/domain/events/emitter";
 import type { SqlDriver } from "@/services/sqlite";
 
 export type NodeSqlDriver = SqlDriver & {
   /** Makes every statement that matches `pattern` fail, until it is called with null. */
   failStatements(pattern: RegExp | null): void;
+  /** Calls `listener` before each statement. */
+  subscribeToStatements(listener: () => void): Unsubscribe;
   close(): void;
 };
 
 export function createNodeSqlDriver(path = ":memory:"): NodeSqlDriver {
   const connection = new DatabaseSync(path);
+  const statements = createEmitter();
   let failurePattern: RegExp | null = null;
 
   function checkStatement(statement: string): string {
+    statements.emit();
     if (failurePattern?.test(statement)) throw new Error("database or disk is full");
     return statement;
   }
@@ -32,6 +37,7 @@ export function createNodeSqlDriver(path = ":memory:"): NodeSqlDriver {
     failStatements(pattern) {
       failurePattern = pattern;
     },
+    subscribeToStatements: statements.subscribe,
     close: () => connection.close(),
   };
 }
