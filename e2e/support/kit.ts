@@ -3,6 +3,10 @@ import type { Page } from "@playwright/test";
 import type { DrumVoice } from "@/domain/lesson/voices";
 import type { KitIdentity } from "@/domain/midi/types";
 import type { Performance } from "@dev/midi/performance";
+import type { ClickResponse } from "@dev/midi/scriptedDrummer";
+
+/** A calibration lasts 20 clicks at 80 BPM. */
+export const CALIBRATION_TIMEOUT_MS = 60_000;
 
 /** Lists the scripted kit, by default a TD-17 on USB, without connecting to it. */
 export async function plugInKit(page: Page, identity: Partial<KitIdentity> = {}) {
@@ -32,4 +36,9 @@ export async function hitDrum(page: Page, voice: DrumVoice) {
 
 export async function sendNote(page: Page, note: number) {
   await page.evaluate((value) => window.stickwiseDev.scriptedKit.sendNote(value), note);
+}
+
+/** The connected kit hits its snare after every click from now on. */
+export async function followClick(page: Page, response: ClickResponse | null) {
+  await page.evaluate((value) => window.stickwiseDev.scriptedKit.setClickResponse(value), response);
 }

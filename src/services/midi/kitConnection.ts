@@ -175,9 +175,10 @@ export function createKitConnection(inputs: MidiInputs): KitConnection {
     stopScan: discovery.stopScan,
     connect,
     reconnect() {
-      if (link.status === "lost" || link.status === "failed") {
-        setLink({ status: "searching", source: link.source });
-      }
+      if (link.status !== "lost" && link.status !== "failed") return;
+      // Ends a background scan that may have failed, so that the search starts a new one.
+      discovery.setBackgroundScan(false);
+      setLink({ status: "searching", source: link.source });
     },
     disconnect,
     setAutoConnectSource(source) {
