@@ -1,0 +1,6 @@
+export { ProBadge } from "./components/ProBadge";
+export { SubscriptionSection } from "./components/SubscriptionSection";
+export { useBillingLifecycle } from "./hooks/useBillingLifecycle";
+export { useProGate } from "./hooks/useProGate";
+export { PrivacyScreen, TermsScreen } from "./screens/LegalScreens";
+export { PaywallScreen } from "./screens/PaywallScreen";
