@@ -8,6 +8,7 @@ const LAYERS = [
   "features",
   "routes.ts",
   "components/pads",
+  "components/audio",
   "components/timing",
   "components/staff",
   "components/ui",

@@ -11,7 +11,7 @@ import type { RunResult } from "@/domain/run/result";
 
 export type TabParams = {
   Home: undefined;
-  Courses: { courseId: string } | undefined;
+  Courses: undefined;
   Compose: { compositionId: string } | undefined;
   Progress: undefined;
 };
@@ -26,10 +26,12 @@ export type StackParams = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   SignIn: { reason: SignInReason } | undefined;
-  SignInCode: { email: string; reason?: SignInReason };
+  SignInCode: { email: string; resendAfterSec: number; reason?: SignInReason };
+  LessonPreview: { lessonId: string };
   Player: { lesson: Lesson; drill?: Drill; isAutoStart?: boolean };
   Results: { lesson: Lesson; result: RunResult; previousProgress?: LessonProgress };
-  KitConnect: undefined;
+  KitConnect: { step: "drums" } | undefined;
+  KitEditor: { kitId: string };
   SavedKits: undefined;
   Calibration: undefined;
   MyGrooves: undefined;

@@ -1,1 +1,14 @@
 require("react-native-gesture-handler/jestSetup");
+require("@shopify/flash-list/jestSetup");
+require("react-native-reanimated").setUpTests();
+
+jest.mock("react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings");
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+require("@testing-library/react-native").configure({ asyncUtilTimeout: 15_000 });

@@ -10,6 +10,8 @@ const MAX_WIDTHS = { form: sizes.formWidth, reading: sizes.readingWidth, page: s
 type ScreenProps = {
   /** Stays above the scrolling content. */
   header?: ReactNode;
+  /** A notice that stays under the header, so that it is seen at any scroll position. */
+  banner?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
   width?: keyof typeof MAX_WIDTHS;
@@ -21,6 +23,7 @@ type ScreenProps = {
 /** The frame of a screen: background, safe areas, gutters, width limit and keyboard avoidance. */
 export function Screen({
   header,
+  banner,
   footer,
   width = "page",
   isScrollable = true,
@@ -41,10 +44,14 @@ export function Screen({
       behavior="padding"
       style={[styles.screen, { paddingTop: insets.top + spacing.xs }]}
     >
-      {header && <View style={column}>{header}</View>}
+      <View style={[column, styles.top]}>
+        {header}
+        {banner}
+      </View>
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
           contentContainerStyle={[
             column,
             styles.content,
@@ -70,6 +77,7 @@ export function Screen({
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   column: { width: "100%", alignSelf: "center" },
+  top: { gap: spacing.xs },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   fixed: { flexShrink: 1, flexBasis: 0 },
   footer: {
