@@ -3,10 +3,10 @@ import type { CourseSource } from "../types";
 export const HANDS_COURSE: CourseSource = {
   id: "hands",
   title: "Hands and Reading",
-  focus: "sixteenths and rudiments",
+  focus: "rudiments",
   achievement:
     "You can read the common sixteenth-note rhythms at sight, and play singles, doubles and paradiddles with accents.",
-  previewLessonOrder: 10,
+  previewLessonOrder: 4,
   lessons: [
     {
       title: "Off the Beat",

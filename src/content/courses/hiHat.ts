@@ -3,7 +3,7 @@ import type { CourseSource } from "../types";
 export const HI_HAT_COURSE: CourseSource = {
   id: "hihat",
   title: "Hi-Hat Patterns",
-  focus: "open, closed and pedal",
+  focus: "open and shut",
   achievement:
     "You can accent, open and pedal the hi-hat, play it in sixteenths, and keep time with all four limbs.",
   previewLessonOrder: 7,

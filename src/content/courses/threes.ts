@@ -3,7 +3,7 @@ import type { CourseSource } from "../types";
 export const THREES_COURSE: CourseSource = {
   id: "threes",
   title: "Threes and Shuffles",
-  focus: "waltz, 6/8 and blues",
+  focus: "waltz to blues",
   achievement:
     "You can play in 3/4 and 6/8, divide a beat into triplets, and shuffle through a twelve-bar blues.",
   previewLessonOrder: 9,

@@ -1,4 +1,5 @@
 export { Celebration, CourseCelebration } from "./components/CourseCelebration";
+export { CourseLessons } from "./components/CourseLessons";
 export { CourseSummary } from "./components/CourseSummary";
 export { LessonIntroductionSheet } from "./components/LessonIntroductionSheet";
 export { useOpenLesson } from "./hooks/useOpenLesson";

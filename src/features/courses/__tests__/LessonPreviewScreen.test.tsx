@@ -19,7 +19,7 @@ function pressButton(name: string) {
 test("a locked lesson says what opens it", async () => {
   await renderPreview("pulse-04");
 
-  expect(screen.getByText("Pass Hands Together with 70% or more at full tempo.")).toBeOnTheScreen();
+  expect(screen.getByText("Score 70% at full tempo on “Hands Together”.")).toBeOnTheScreen();
 });
 
 test("every bar is engraved", async () => {

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui";
@@ -13,6 +13,18 @@ import { CourseSummary } from "./CourseSummary";
 /** The one-column layout: each course expands to show its lessons. */
 export function CourseAccordion({ initialCourse }: { initialCourse: CatalogCourse }) {
   const [isExpandedById, setIsExpandedById] = useState({ [initialCourse.id]: true });
+  const [scrollTarget, setScrollTarget] = useState<{ item: CatalogCourse }>();
+  const listRef = useRef<FlashListRef<CatalogCourse>>(null);
+
+  // An effect, because the list is long enough to scroll only after the lessons have rendered.
+  useEffect(() => {
+    if (scrollTarget) listRef.current?.scrollToItem({ ...scrollTarget, animated: true });
+  }, [scrollTarget]);
+
+  function setCourseExpanded(course: CatalogCourse, isExpanded: boolean) {
+    setIsExpandedById({ ...isExpandedById, [course.id]: isExpanded });
+    if (isExpanded) setScrollTarget({ item: course });
+  }
 
   function renderCourse({ item: course }: { item: CatalogCourse }) {
     const isExpanded = isExpandedById[course.id] ?? false;
@@ -22,7 +34,7 @@ export function CourseAccordion({ initialCourse }: { initialCourse: CatalogCours
           course={course}
           icon={isExpanded ? "chevron-up" : "chevron-down"}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpandedById({ ...isExpandedById, [course.id]: !isExpanded })}
+          onPress={() => setCourseExpanded(course, !isExpanded)}
         />
         {isExpanded && <CourseLessons course={course} />}
       </Card>
@@ -31,6 +43,7 @@ export function CourseAccordion({ initialCourse }: { initialCourse: CatalogCours
 
   return (
     <FlashList
+      ref={listRef}
       data={COURSES}
       extraData={isExpandedById}
       keyExtractor={(course) => course.id}

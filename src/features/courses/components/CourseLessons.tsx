@@ -3,10 +3,11 @@ import { Fragment } from "react";
 import { Button, Divider } from "@/components/ui";
 import { getLesson } from "@/content/catalog";
 import type { CatalogCourse } from "@/content/types";
-import { isProLocked } from "@/domain/lesson/progression";
+import { getLessonState, isProLocked } from "@/domain/lesson/progression";
 import { useStackNavigation } from "@/routes";
 import { selectIsPro } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
+import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 
 import { useOpenLesson } from "../hooks/useOpenLesson";
 import { LessonRow } from "./LessonRow";
@@ -15,7 +16,11 @@ export function CourseLessons({ course }: { course: CatalogCourse }) {
   const navigation = useStackNavigation();
   const openLesson = useOpenLesson();
   const isPro = useAppSelector(selectIsPro);
+  const progressByLesson = useAppSelector(selectProgressByLesson);
   const lessons = course.lessonIds.map(getLesson);
+  const firstLockedLesson = lessons.find(
+    (lesson) => getLessonState(lesson, progressByLesson) === "locked",
+  );
   const firstProLesson = lessons.find((lesson) => isProLocked(lesson, isPro));
   return (
     <>
@@ -32,7 +37,11 @@ export function CourseLessons({ course }: { course: CatalogCourse }) {
               />
             </>
           )}
-          <LessonRow lesson={lesson} onPress={() => openLesson(lesson)} />
+          <LessonRow
+            lesson={lesson}
+            isNextToUnlock={lesson === firstLockedLesson}
+            onPress={() => openLesson(lesson)}
+          />
         </Fragment>
       ))}
     </>

@@ -86,6 +86,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   thumbnail: {
     width: "36%",
+    maxWidth: 160,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,

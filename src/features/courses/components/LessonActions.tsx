@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AudioFailureNotice } from "@/components/audio/AudioFailureNotice";
 import { Button, Row } from "@/components/ui";
+import { sizes } from "@/theme";
 
 import type { LessonPlayback } from "../hooks/useLessonPlayback";
 
@@ -17,7 +18,7 @@ export function LessonActions({ playback, mainAction }: LessonActionsProps) {
   return (
     <>
       {hasAudioFailed && <AudioFailureNotice onRetry={togglePlayback} />}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" style={styles.row}>
         <Button
           variant="secondary"
           icon={isPlaying ? "stop" : "headset-outline"}
@@ -33,6 +34,7 @@ export function LessonActions({ playback, mainAction }: LessonActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { width: "100%", maxWidth: sizes.readingWidth, alignSelf: "center" },
   listen: { minWidth: 116 },
   main: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StaffPreview } from "@/components/staff";
 import { Row, Sheet, Text } from "@/components/ui";
 import type { CatalogLesson } from "@/content/types";
-import { createStylesHook, radii, spacing } from "@/theme";
+import { createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
 
 import { useLessonPlayback } from "../hooks/useLessonPlayback";
 import { formatCoursePosition } from "../lessonLabels";
@@ -22,6 +22,7 @@ export function LessonIntroductionSheet({
 
 function VisibleSheet({ lesson, onClose }: SheetContentProps) {
   const styles = useStyles();
+  const { isLandscape, isTablet } = useWindowLayout();
   const playback = useLessonPlayback(lesson);
   const bar = playback.activeBar ?? lesson.previewBar;
   return (
@@ -42,7 +43,14 @@ function VisibleSheet({ lesson, onClose }: SheetContentProps) {
             Bar {bar}
           </Text>
         </Row>
-        <StaffPreview pattern={lesson} bar={bar} height={132} hasClef hasCounting hasSticking />
+        <StaffPreview
+          pattern={lesson}
+          bar={bar}
+          height={isLandscape && !isTablet ? 92 : 132}
+          hasClef
+          hasCounting
+          hasSticking
+        />
       </View>
       <LessonIntroduction lesson={lesson} />
     </Sheet>
@@ -50,6 +58,11 @@ function VisibleSheet({ lesson, onClose }: SheetContentProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  example: { padding: spacing.md, borderRadius: radii.lg, backgroundColor: colors.inset },
+  example: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.inset,
+  },
   position: { flexShrink: 1 },
 }));

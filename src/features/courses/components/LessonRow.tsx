@@ -12,9 +12,14 @@ import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 type RowState = LessonState | "proLocked";
 
-type LessonRowProps = { lesson: CatalogLesson; onPress: () => void };
+type LessonRowProps = {
+  lesson: CatalogLesson;
+  /** The first locked lesson of a course says what opens it, in place of its tempo and focus. */
+  isNextToUnlock: boolean;
+  onPress: () => void;
+};
 
-export function LessonRow({ lesson, onPress }: LessonRowProps) {
+export function LessonRow({ lesson, isNextToUnlock, onPress }: LessonRowProps) {
   const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
   const progressByLesson = useAppSelector(selectProgressByLesson);
@@ -25,7 +30,7 @@ export function LessonRow({ lesson, onPress }: LessonRowProps) {
   const starCount = progressByLesson[lesson.id]?.bestStars ?? 0;
 
   const subtitle =
-    state === "locked"
+    state === "locked" && isNextToUnlock
       ? `Pass lesson ${lesson.order - 1} to unlock`
       : `${lesson.bpm} BPM · ${lesson.focus}`;
   const passedLabel = `passed, ${starCount} of 3 stars`;

@@ -13,7 +13,7 @@ export function LockNotice({ lesson, isLocked, needsPro }: LockNoticeProps) {
       <Notice
         icon="lock-closed"
         title={needsPro ? `Opens with Pro, after lesson ${order}` : `Opens after lesson ${order}`}
-        message={`Pass ${title} with ${PASS_ACCURACY}% or more at full tempo.`}
+        message={`Score ${PASS_ACCURACY}% at full tempo on “${title}”.`}
       />
     );
   }

@@ -1,14 +1,5 @@
 import { StaffSheet } from "@/components/staff";
-import {
-  AdaptiveColumns,
-  Card,
-  Column,
-  Header,
-  IconButton,
-  Row,
-  Screen,
-  Text,
-} from "@/components/ui";
+import { AdaptiveColumns, Card, Column, Header, Screen, Text } from "@/components/ui";
 import { getCourse, getLesson } from "@/content/catalog";
 import type { CatalogLesson } from "@/content/types";
 import { getLessonState, isProLocked } from "@/domain/lesson/progression";
@@ -17,13 +8,15 @@ import type { ScreenProps } from "@/routes";
 import { selectIsPro } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
+import { useWindowLayout } from "@/theme";
 
 import { LessonActions } from "../components/LessonActions";
 import { LessonIntroduction } from "../components/LessonIntroduction";
+import { LessonPager } from "../components/LessonPager";
 import { LockNotice } from "../components/LockNotice";
 import { useLessonPlayback } from "../hooks/useLessonPlayback";
 import { useOpenLesson } from "../hooks/useOpenLesson";
-import { formatCoursePosition, formatLessonDetails } from "../lessonLabels";
+import { formatLessonDetails } from "../lessonLabels";
 
 /** Returns `lesson` unless it is locked, and otherwise its nearest prerequisite that is not. */
 function findOpenLesson(lesson: CatalogLesson, progressByLesson: ProgressByLesson): CatalogLesson {
@@ -43,8 +36,7 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
   const openLesson = useOpenLesson("replace");
   const needsPro = isProLocked(lesson, useAppSelector(selectIsPro));
   const lessonToPlay = findOpenLesson(lesson, useAppSelector(selectProgressByLesson));
-  const { lessonIds } = getCourse(lesson.courseId);
-  const lessonIndex = lessonIds.indexOf(lesson.id);
+  const { hasTwoColumns } = useWindowLayout();
 
   const mainAction = needsPro
     ? {
@@ -53,33 +45,14 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
       }
     : { label: `Play lesson ${lessonToPlay.order}`, onPress: () => openLesson(lessonToPlay) };
 
-  function getPagingProps(lessonId: string | undefined) {
-    return { isDisabled: !lessonId, onPress: () => navigation.setParams({ lessonId }) };
-  }
-
   const pager = (
-    <Row gap="sm">
-      <IconButton
-        icon="chevron-up"
-        label="Preview the previous lesson"
-        {...getPagingProps(lessonIds[lessonIndex - 1])}
-      />
-      <IconButton
-        icon="chevron-down"
-        label="Preview the next lesson"
-        {...getPagingProps(lessonIds[lessonIndex + 1])}
-      />
-    </Row>
+    <LessonPager lesson={lesson} onSelect={(lessonId) => navigation.setParams({ lessonId })} />
   );
-
-  return (
-    <Screen
-      header={<Header onBack={navigation.goBack} trailing={pager} />}
-      footer={<LessonActions playback={playback} mainAction={mainAction} />}
-    >
+  const heading = (
+    <>
       <Column>
         <Text variant="overline" color="muted">
-          {formatCoursePosition(lesson)}
+          Preview · {getCourse(lesson.courseId).title}
         </Text>
         <Text variant="display" role="heading">
           {lesson.title}
@@ -87,17 +60,32 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
         <Text color="muted">{formatLessonDetails(lesson)}</Text>
       </Column>
       <LockNotice lesson={lesson} isLocked={lessonToPlay !== lesson} needsPro={needsPro} />
+    </>
+  );
+  const staff = (
+    <Card>
+      <StaffSheet pattern={lesson} activeBar={playback.activeBar} hasSticking />
+    </Card>
+  );
+  const introduction = (
+    <Card title="About this lesson">
+      <LessonIntroduction lesson={lesson} />
+    </Card>
+  );
+
+  return (
+    <Screen
+      header={<Header onBack={navigation.goBack} trailing={pager} />}
+      footer={<LessonActions playback={playback} mainAction={mainAction} />}
+    >
       <AdaptiveColumns
         first={
-          <Card>
-            <StaffSheet pattern={lesson} activeBar={playback.activeBar} hasSticking />
-          </Card>
+          <>
+            {heading}
+            {hasTwoColumns ? introduction : staff}
+          </>
         }
-        second={
-          <Card title="About this lesson">
-            <LessonIntroduction lesson={lesson} />
-          </Card>
-        }
+        second={hasTwoColumns ? staff : introduction}
       />
     </Screen>
   );

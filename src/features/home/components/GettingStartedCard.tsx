@@ -9,19 +9,19 @@ export function GettingStartedCard() {
           isFlush
           icon="apps-outline"
           title="Play on your kit, or on the pads"
-          subtitle="Connect by USB or Bluetooth, or tap the screen."
+          subtitle="USB, Bluetooth or just this screen"
         />
         <ListItem
           isFlush
           icon="musical-notes-outline"
           title="Learn to read as you go"
-          subtitle="Every symbol is explained when you first meet it."
+          subtitle="Each new symbol is explained"
         />
         <ListItem
           isFlush
           icon="star-outline"
           title={`Score ${PASS_ACCURACY}% to move on`}
-          subtitle="Every hit is graded, with a tip on what to fix next."
+          subtitle="Every hit is graded as you play"
         />
       </Column>
     </Card>

@@ -28,7 +28,7 @@ export function NextLessonCard({ kind, lesson }: NextLessonState) {
   const { overline, message, action, icon } = CONTENT_BY_KIND[kind];
   return (
     <HeroCard>
-      <Column gap="sm">
+      <Column gap={isTablet ? "md" : "sm"}>
         <Column gap="xxs">
           <Text variant="overline" color="brass">
             {overline} · {formatCoursePosition(lesson)}
@@ -43,10 +43,11 @@ export function NextLessonCard({ kind, lesson }: NextLessonState) {
         <StaffPreview
           pattern={lesson}
           bar={lesson.previewBar}
-          height={isTablet ? 160 : 100}
+          height={isTablet ? 140 : 100}
           color={colors.onHero}
           hasClef
         />
+        {isTablet && <Text color="onHeroMuted">{lesson.introduction.idea}</Text>}
         {message !== undefined && <Text color="onHero">{message}</Text>}
         <Button variant="brass" icon={icon} label={action} onPress={() => openLesson(lesson)} />
       </Column>

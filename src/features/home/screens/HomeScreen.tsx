@@ -1,31 +1,22 @@
-import {
-  AdaptiveColumns,
-  Card,
-  Column,
-  IconButton,
-  LargeHeader,
-  Row,
-  Screen,
-} from "@/components/ui";
-import { getCourse, LESSON_IDS } from "@/content/catalog";
-import { formatLongDate } from "@/domain/progress/dates";
-import { Celebration, CourseSummary } from "@/features/courses";
-import { KitChip } from "@/features/kit";
-import { StreakCard, useToday, WeakestDrumCard } from "@/features/progress";
-import { useStackNavigation } from "@/routes";
+import { AdaptiveColumns, Screen } from "@/components/ui";
+import { LESSON_IDS } from "@/content/catalog";
+import { Celebration } from "@/features/courses";
+import { StreakCard, WeakestDrumCard } from "@/features/progress";
 import { selectSubscription } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
+import { useWindowLayout } from "@/theme";
 
+import { CurrentCourseCard } from "../components/CurrentCourseCard";
 import { GettingStartedCard } from "../components/GettingStartedCard";
+import { HomeHeader } from "../components/HomeHeader";
 import { NextLessonCard } from "../components/NextLessonCard";
 import { ReviewLessonCard } from "../components/ReviewLessonCard";
 import { SubscriptionNotice } from "../components/SubscriptionNotice";
 import { getHomeState } from "../homeState";
 
 export function HomeScreen() {
-  const navigation = useStackNavigation();
-  const today = useToday();
+  const { isTablet } = useWindowLayout();
   const { status } = useAppSelector(selectSubscription);
   const state = getHomeState(useAppSelector(selectProgressByLesson), status);
 
@@ -51,37 +42,37 @@ export function HomeScreen() {
       {state.kind === "firstLaunch" && <GettingStartedCard />}
       <StreakCard />
       <WeakestDrumCard />
-      {state.kind !== "allPassed" && (
-        <Card isFlush>
-          <CourseSummary
-            course={getCourse(state.lesson.courseId)}
-            icon="chevron-forward"
-            onPress={() => navigation.navigate("Tabs", { screen: "Courses" })}
-          />
-        </Card>
-      )}
     </>
+  );
+
+  const courseCard = state.kind !== "allPassed" && (
+    <CurrentCourseCard courseId={state.lesson.courseId} hasLessonList={isTablet} />
   );
 
   return (
     <Screen>
-      <Column>
-        <LargeHeader
-          eyebrow={formatLongDate(today)}
-          title="Ready to play?"
-          trailing={
-            <IconButton
-              icon="settings-outline"
-              label="Settings"
-              onPress={() => navigation.navigate("Settings")}
-            />
+      <HomeHeader />
+      {isTablet && courseCard ? (
+        <AdaptiveColumns
+          first={
+            <>
+              {lessonCards}
+              {practiceCards}
+            </>
+          }
+          second={courseCard}
+        />
+      ) : (
+        <AdaptiveColumns
+          first={lessonCards}
+          second={
+            <>
+              {practiceCards}
+              {courseCard}
+            </>
           }
         />
-        <Row>
-          <KitChip />
-        </Row>
-      </Column>
-      <AdaptiveColumns first={lessonCards} second={practiceCards} />
+      )}
     </Screen>
   );
 }
