@@ -1,33 +1,38 @@
+import { StyleSheet } from "react-native";
+
 import { Icon, Text, Touchable } from "@/components/ui";
 import { useStackNavigation } from "@/routes";
-import { createStylesHook, radii, sizes, spacing } from "@/theme";
+import { sizes, spacing, useWindowLayout } from "@/theme";
 
 import type { Player } from "../hooks/usePlayer";
 
-export function CalibrationOffer({ player }: { player: Player }) {
-  const styles = useStyles();
+const MIN_HEADER_SENTENCE_WIDTH = 800;
+
+export function CalibrationOffer({ player, isInHeader }: { player: Player; isInHeader?: boolean }) {
   const navigation = useStackNavigation();
+  const isBrief = useWindowLayout().width < MIN_HEADER_SENTENCE_WIDTH && isInHeader;
   if (player.isCalibrated) return null;
   return (
     <Touchable onPress={() => navigation.navigate("Calibration")} style={styles.offer}>
-      <Icon name="speedometer-outline" color="brassText" />
-      <Text variant="label" style={styles.label}>
-        Calibrate {player.hasKit ? "your kit" : "the pads"} for fairer grades
+      <Icon name="speedometer-outline" color="primary" />
+      <Text variant="label" color="primary" style={styles.label}>
+        {isBrief
+          ? "Calibrate"
+          : `Calibrate ${player.hasKit ? "your kit" : "the pads"} for fairer grades`}
       </Text>
-      <Icon name="chevron-forward" size={16} color="brassText" />
+      <Icon name="chevron-forward" size={16} color="primary" />
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   offer: {
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.md,
-    backgroundColor: colors.brassTint,
+    justifyContent: "center",
+    flexShrink: 1,
   },
-  label: { flexGrow: 1, flexShrink: 1 },
-}));
+  label: { flexShrink: 1 },
+});

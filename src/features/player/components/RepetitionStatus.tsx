@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Column, Row, Text } from "@/components/ui";
 import { formatAccuracy } from "@/domain/grading/labels";
 import { PASS_ACCURACY } from "@/domain/grading/score";
+import { formatBarRange } from "@/domain/lesson/barRange";
 import type { RepetitionScore } from "@/domain/run/result";
 import { REQUIRED_GOOD_REPETITIONS } from "@/domain/run/speedBuilder";
 import { FULL_TEMPO_PCT } from "@/domain/run/tempo";
@@ -11,12 +12,15 @@ import { createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
 import type { Player } from "../hooks/usePlayer";
 import { useSnapshot } from "../hooks/useSnapshot";
 
-const MIN_THREE_SCORES_WIDTH = 375;
+const PHONE_SCORE_COUNT = 2;
+const WIDE_SCORE_COUNT = 6;
+const MIN_WIDE_WIDTH = 1000;
 
 /** Speed Builder's progress or the loop's pass number, and the latest scores. */
 export function RepetitionStatus({ player: { run, options } }: { player: Player }) {
   const styles = useStyles();
-  const scoreCount = useWindowLayout().width >= MIN_THREE_SCORES_WIDTH ? 3 : 2;
+  const scoreCount =
+    useWindowLayout().width >= MIN_WIDE_WIDTH ? WIDE_SCORE_COUNT : PHONE_SCORE_COUNT;
   const repetitions = useSnapshot(run.position, "recentRepetitions").slice(-scoreCount);
   const tempoPct = useSnapshot(run.position, "tempoPct");
   const goodCount = useSnapshot(run.position, "goodRepetitionCount");
@@ -24,14 +28,16 @@ export function RepetitionStatus({ player: { run, options } }: { player: Player 
   const speedBuilderProgress =
     tempoPct === FULL_TEMPO_PCT
       ? "Full tempo"
-      : `${goodCount} of ${REQUIRED_GOOD_REPETITIONS} good passes`;
+      : `${tempoPct}% · ${goodCount} of ${REQUIRED_GOOD_REPETITIONS} passes`;
   return (
     <Row gap="xs" justify="space-between">
       <Column accessible style={styles.summary}>
         <Text variant="overline" color="muted" numberOfLines={1}>
-          {options.isSpeedBuilderOn ? `Speed Builder · ${tempoPct}%` : "Loop"}
+          {options.isSpeedBuilderOn
+            ? "Speed Builder"
+            : options.loop && formatBarRange(options.loop)}
         </Text>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="titleSmall" numberOfLines={1} adjustsFontSizeToFit>
           {options.isSpeedBuilderOn
             ? speedBuilderProgress
             : `Pass ${(latest?.repetitionNumber ?? 0) + 1}`}

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { createBarRange } from "@/domain/lesson/barRange";
 import { DisconnectionBanner } from "@/features/kit";
 import { applyOpacity, createStylesHook, spacing } from "@/theme";
 
@@ -15,12 +16,13 @@ type ScorePanelProps = { player: Player; header?: ReactNode; style?: StyleProp<V
 export function ScorePanel({ player, header, style }: ScorePanelProps) {
   const styles = useStyles();
   const { lesson, run, options, settings } = player;
+  const allBars = useMemo(() => createBarRange(1, lesson.bars), [lesson.bars]);
   return (
     <View style={[styles.panel, style]}>
       <LiveScore
         lesson={lesson}
         run={run}
-        loop={options.loop}
+        loop={player.isLooping ? (options.loop ?? allBars) : undefined}
         practisedVoices={options.practisedVoices}
         hasCounting={settings.isCountingShown}
         hasSticking={settings.isStickingShown}

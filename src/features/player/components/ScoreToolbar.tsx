@@ -56,4 +56,4 @@ function BarLabel({ player: { lesson, run, listenPlayback } }: { player: Player 
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { marginVertical: -spacing.xs } });
+const styles = StyleSheet.create({ toolbar: { marginBottom: -spacing.xs } });

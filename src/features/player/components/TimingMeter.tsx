@@ -23,7 +23,7 @@ export function TimingMeter({ run, profile }: TimingMeterProps) {
   return (
     <Card style={styles.card}>
       <Column align="center">
-        <Text variant="display" color={trend ?? "muted"}>
+        <Text variant="displayLarge" color={trend ?? "muted"}>
           {trend ? TREND_LABELS[trend] : "Ready"}
         </Text>
         <Text color="muted">
@@ -95,7 +95,12 @@ function Scale({ offsetsMs, profile }: { offsetsMs: number[]; profile: Profile }
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { borderRadius: radii.xl },
+  card: {
+    flexGrow: 0.1,
+    justifyContent: "center",
+    paddingVertical: spacing.md,
+    borderRadius: radii.xl,
+  },
   track: {
     flex: 1,
     height: spacing.xl,

@@ -1,17 +1,18 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/ui";
-import { KitChip } from "@/features/kit";
+import { ProfilePicker } from "@/features/billing";
 import { spacing, useWindowLayout } from "@/theme";
 
 import { CalibrationOffer } from "../components/CalibrationOffer";
+import { InputChip } from "../components/InputChip";
 import { LoopStrip } from "../components/LoopStrip";
 import { PhoneTransport } from "../components/PhoneTransport";
 import { PlayerHeader } from "../components/PlayerHeader";
 import { PlayerNotices } from "../components/PlayerNotices";
 import { PlayerPads } from "../components/PlayerPads";
-import { ProfilePicker } from "../components/ProfilePicker";
 import { QuickToggles } from "../components/QuickToggles";
+import { RepetitionStatus } from "../components/RepetitionStatus";
 import { ScorePanel } from "../components/ScorePanel";
 import { ScoreToolbar } from "../components/ScoreToolbar";
 import { TempoCard } from "../components/TempoCard";
@@ -23,16 +24,21 @@ const MAX_WARM_UP_PAD_COUNT = 5;
 /** A phone before a run and while it is paused. */
 export function PhoneSetupLayout({ player }: { player: Player }) {
   const { isLandscape } = useWindowLayout();
+  const isPaused = player.status === "paused";
   const hasWarmUpPads =
-    player.status === "ready" && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
+    !isPaused && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
   const toolbar = <ScoreToolbar player={player} />;
   const controls = (
     <>
+      {isPaused && player.isLooping && <RepetitionStatus player={player} />}
       <LoopStrip player={player} />
       <TempoCard player={player} />
-      <ProfilePicker player={player} />
+      <ProfilePicker
+        label="Practice profile"
+        value={player.options.profile}
+        onChange={(profile) => player.changeOptions({ profile })}
+      />
       <QuickToggles player={player} />
-      <CalibrationOffer player={player} />
     </>
   );
   const footer = (
@@ -48,8 +54,9 @@ export function PhoneSetupLayout({ player }: { player: Player }) {
 
   return (
     <Column flex={1} gap="sm">
-      <PlayerHeader player={player}>
-        <KitChip />
+      <PlayerHeader player={player} hasPosition={isPaused}>
+        {isLandscape && <CalibrationOffer player={player} isInHeader />}
+        <InputChip />
       </PlayerHeader>
       {isLandscape ? (
         <Row flex={1} align="stretch" gap="lg">
@@ -68,6 +75,7 @@ export function PhoneSetupLayout({ player }: { player: Player }) {
             <PlayerNotices player={player} />
             <ScorePanel player={player} header={toolbar} style={styles.score} />
             {controls}
+            <CalibrationOffer player={player} />
           </ScrollView>
           {footer}
         </>

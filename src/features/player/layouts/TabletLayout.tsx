@@ -1,31 +1,27 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button, Column, Row } from "@/components/ui";
-import { KitChip } from "@/features/kit";
 import { useWindowLayout } from "@/theme";
 
 import { BarProgress } from "../components/BarProgress";
 import { CalibrationOffer } from "../components/CalibrationOffer";
-import { LoopStrip } from "../components/LoopStrip";
+import { InputChip } from "../components/InputChip";
 import { PlayerHeader } from "../components/PlayerHeader";
 import { PlayerNotices } from "../components/PlayerNotices";
 import { PlayerPads } from "../components/PlayerPads";
-import { ProfilePicker } from "../components/ProfilePicker";
-import { QuickToggles } from "../components/QuickToggles";
 import { CompactReadouts, TabletReadouts } from "../components/Readouts";
 import { RepetitionStatus } from "../components/RepetitionStatus";
 import { ScorePanel } from "../components/ScorePanel";
 import { ScoreToolbar } from "../components/ScoreToolbar";
 import { TabletTransport } from "../components/TabletTransport";
-import { TempoCard } from "../components/TempoCard";
 import { CompactTimingMeter } from "../components/TimingMeter";
 import type { Player } from "../hooks/usePlayer";
+import { TabletControls } from "./TabletControls";
 
 const MIN_FULL_READOUTS_WIDTH = 800;
 
 /** One layout for every status, so that the line being read stays still when a run starts. */
 export function TabletLayout({ player }: { player: Player }) {
-  const { isLandscape } = useWindowLayout();
   const { lesson, run, options } = player;
   const toolbar = (
     <ScoreToolbar
@@ -54,22 +50,23 @@ export function TabletLayout({ player }: { player: Player }) {
   return (
     <Column flex={1} gap="md">
       <PlayerHeader player={player}>
-        {player.isRunning || (player.status !== "ready" && player.isCalibrated) ? (
+        {player.isRunning || player.isCalibrated ? (
           <HeaderReadouts player={player} />
         ) : (
-          <CalibrationOffer player={player} />
+          <CalibrationOffer player={player} isInHeader />
         )}
-        <KitChip />
+        <InputChip />
       </PlayerHeader>
       {!player.isRunning && <PlayerNotices player={player} />}
       <ScorePanel player={player} header={toolbar} />
       <BarProgress player={player} />
-      {!player.hasPads && <CompactTimingMeter run={run} profile={options.profile} />}
-      {isLandscape ? <LandscapeControls player={player} /> : <PortraitControls player={player} />}
-      {player.hasPads && (
-        <View style={isLandscape ? styles.landscapePads : styles.portraitPads}>
-          <PlayerPads player={player} />
-        </View>
+      {player.hasPads ? (
+        <PadArea player={player} />
+      ) : (
+        <>
+          <CompactTimingMeter run={run} profile={options.profile} />
+          <TabletControls player={player} />
+        </>
       )}
     </Column>
   );
@@ -81,54 +78,20 @@ function HeaderReadouts({ player: { lesson, run } }: { player: Player }) {
   return <TabletReadouts run={run} writtenBpm={lesson.bpm} />;
 }
 
-function LandscapeControls({ player }: { player: Player }) {
+/** During a run the pads replace the controls, where a stray finger would restart it. */
+function PadArea({ player }: { player: Player }) {
   return (
-    <>
-      <Row align="flex-end" gap="xl">
-        <Column flex={1}>
-          <LoopStrip player={player} />
-        </Column>
-        <View style={styles.profiles}>
-          <ProfilePicker player={player} />
-        </View>
-      </Row>
-      <Row align="flex-start" gap="xl">
-        <Column flex={1}>
-          <TempoCard player={player} />
-        </Column>
-        <TabletTransport player={player} />
-        <Column flex={1}>
-          <QuickToggles player={player} />
-        </Column>
-      </Row>
-    </>
+    <Column gap="md" style={styles.padArea}>
+      {player.isRunning ? (
+        <Row justify="center">
+          <TabletTransport player={player} />
+        </Row>
+      ) : (
+        <TabletControls player={player} />
+      )}
+      <PlayerPads player={player} />
+    </Column>
   );
 }
 
-function PortraitControls({ player }: { player: Player }) {
-  return (
-    <>
-      <LoopStrip player={player} />
-      <Row gap="xl">
-        <Column flex={1}>
-          <TempoCard player={player} />
-        </Column>
-        <View style={styles.profiles}>
-          <ProfilePicker player={player} />
-        </View>
-      </Row>
-      <Row align="flex-start" gap="xl">
-        <Column flex={1}>
-          <QuickToggles player={player} />
-        </Column>
-        <TabletTransport player={player} />
-      </Row>
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  profiles: { width: 300 },
-  landscapePads: { height: "15%" },
-  portraitPads: { height: "22%" },
-});
+const styles = StyleSheet.create({ padArea: { height: "37%", minHeight: 250 } });

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/components/ui";
 import { StrayNotice } from "@/features/kit";
 import type { ScreenProps } from "@/routes";
-import { createStylesHook, spacing, ThemeProvider, useWindowLayout } from "@/theme";
+import { createStylesHook, sizes, spacing, ThemeProvider, useWindowLayout } from "@/theme";
 
 import { PlayerSheets } from "../components/PlayerSheets";
 import { type Player, usePlayer } from "../hooks/usePlayer";
@@ -37,7 +37,7 @@ function PlayerFrame({ player }: { player: Player }) {
   const { status, pauseReason, padsRef } = player;
   const gutter = isTablet ? spacing.xl : spacing.lg;
   const padding = {
-    paddingTop: insets.top + spacing.xs,
+    paddingTop: Math.max(insets.top, spacing.xs) + spacing.xs,
     paddingBottom: Math.max(insets.bottom, spacing.md),
     paddingLeft: Math.max(insets.left, gutter),
     paddingRight: Math.max(insets.right, gutter),
@@ -69,6 +69,12 @@ function PlayerFrame({ player }: { player: Player }) {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
-  // Out of the flow, so that the staff does not move when the notice appears mid-run.
-  floating: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  // Over the title, so that the staff does not move when the notice appears mid-run.
+  floating: {
+    position: "absolute",
+    top: 0,
+    left: sizes.largeControl,
+    right: sizes.largeControl + spacing.sm,
+    maxWidth: 260,
+  },
 }));

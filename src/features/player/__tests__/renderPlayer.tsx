@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+
+import { getLesson } from "@/content/catalog";
+import { listDaySessions } from "@/database/history";
+import type { Settings } from "@/domain/settings/settings";
+import type { StackParams } from "@/routes";
+import { markIntroductionSeen } from "@/store/onboardingSlice";
+import { runOwnerTransaction } from "@/store/ownerData";
+import { updateSettings } from "@/store/settingsSlice";
+import type { AppStore } from "@/store/store";
+import type { PracticeSession } from "@/domain/progress/types";
+import { START_DELAY_MS } from "@/domain/run/scheduler";
+import { renderApp, reportLayout } from "@test/renderApp";
+import { createTestServices, type TestServices } from "@test/testServices";
+import { DateTime } from "luxon";
+
+/** The first lessons are at 80 BPM in 4/4. */
+export const BEAT_MS = 750;
+export const BAR_MS = 4 * BEAT_MS;
+/** From Start to the first note, with the default count-in. */
+export const LEAD_IN_MS = START_DELAY_MS + BAR_MS;
+
+const WINDOWS = {
+  portrait: { width: 390, height: 844 },
+  landscape: { width: 844, height: 390 },
+  tablet: { width: 1180, height: 820 },
+};
+
+type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
+  lessonId?: string;
+  /** Connects the scripted kit, which then plays every note on time. */
+  hasKit?: boolean;
+  isFirstOpening?: boolean;
+  settings?: Partial<Settings>;
+  services?: TestServices;
+  window?: keyof typeof WINDOWS;
+};
+
+export async function setWindow(name: keyof typeof WINDOWS) {
+  await act(async () => Dimensions.set({ window: { ...WINDOWS[name], scale: 2, fontScale: 1 } }));
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(screen.getByRole("button", { name }));
+  await reportLayout();
+}
+
+export async function listSavedSessions(store: AppStore): Promise<PracticeSession[]> {
+  const sessions: PracticeSession[] = [];
+  await act(() =>
+    store.dispatch(
+      runOwnerTransaction(async (sql, ownerId) => {
+        const rows = await listDaySessions(sql, ownerId, DateTime.now().toISODate());
+        sessions.push(...rows.map((row) => row.session));
+      }),
+    ),
+  );
+  return sessions;
+}
+
+/** Renders the app with the Player open, by default on lesson 1: quarter notes on the snare. */
+export async function renderPlayer({
+  lessonId = "pulse-01",
+  hasKit,
+  isFirstOpening,
+  settings = {},
+  services = createTestServices(),
+  window = "portrait",
+  ...params
+}: PlayerOptions = {}) {
+  await setWindow(window);
+  const app = await renderApp({
+    services,
+    async prepareStore(store) {
+      await store.dispatch(updateSettings(settings));
+      if (!isFirstOpening) await store.dispatch(markIntroductionSeen(lessonId));
+    },
+  });
+  if (hasKit) {
+    await act(() => services.scriptedKit.connect());
+    services.scriptedKit.setPerformance({});
+  }
+  await app.openScreen("Player", { lesson: getLesson(lessonId), ...params });
+  await reportLayout();
+
+  const advanceTime = (durationMs: number) => act(async () => services.clock.advanceBy(durationMs));
+
+  /** Presses Start, and advances to `playedMs` after the first note. */
+  async function startRun(playedMs = 0) {
+    await pressButton("Start");
+    await advanceTime(LEAD_IN_MS + playedMs);
+  }
+
+  return { ...app, advanceTime, startRun };
+}
