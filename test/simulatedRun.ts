@@ -9,6 +9,7 @@ import { createRun } from "@/domain/run/run";
 import { getPlayedBpm } from "@/domain/run/tempo";
 import type { RunEvent, RunOptions, SoundOptions } from "@/domain/run/types";
 import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
+import { listStrokes, type Performance } from "@dev/midi/performance";
 
 import { createSimulatedClock } from "./simulatedClock";
 
@@ -33,7 +34,7 @@ export type SimulatedRunSetup = {
   frameDurationMs?: number;
 };
 
-const CLOCK_STEP_MS = 2000;
+const CLOCK_STEP_MS = 100;
 
 /** Returns one hit on each note, in order of time. */
 export function listExactHits(pattern: Pattern, tempoPct = 100): (SimulatedHit & { note: Note })[] {
@@ -138,6 +139,28 @@ export function playPattern(
   playHits(setup.hits ?? listExactHits(pattern, setup.options?.tempoPct));
   if (setup.stopTimeMs === undefined) advanceToEnd();
   else advanceTo(setup.stopTimeMs);
+  run.stop();
+  return getResult();
+}
+
+/** Plays as the scripted kit does, through loops and tempo steps, for at most `durationMs`. */
+export function playPerformance(
+  pattern: Pattern,
+  performance: Performance,
+  { durationMs = Infinity, ...setup }: SimulatedRunSetup & { durationMs?: number } = {},
+): RunResult {
+  const { run, clock, getResult } = startSimulatedRun(pattern, setup);
+  let anchor = run.anchor.getSnapshot();
+  while (anchor && clock.getTimeMs() < durationMs) {
+    const endTimeMs = clock.getTimeMs() + CLOCK_STEP_MS;
+    const strokes = listStrokes({ pattern, anchor, performance }, clock.getTimeMs(), endTimeMs);
+    for (const { voice, velocity, timeMs } of strokes) {
+      clock.advanceTo(timeMs);
+      run.addHit({ voice, velocity, source: "midi", timestampMs: timeMs });
+    }
+    clock.advanceTo(endTimeMs);
+    anchor = run.anchor.getSnapshot();
+  }
   run.stop();
   return getResult();
 }

@@ -43,9 +43,10 @@ export type BarRevision = Pick<GradedBar, "barIndex" | "notes" | "extras"> & { f
 
 /** Grades the hits of one timeline. Every time has had latency subtracted; see `getHitTimeMs`. */
 export type Grader = {
-  addHit: (hit: HitEvent, timeMs: number) => void;
-  /** Matches the last few seconds, for the live display. */
-  gradeRecent: (nowMs: number) => BarRevision[];
+  /** Matches the last two seconds again, for the live display. */
+  gradeHit: (hit: HitEvent, hitTimeMs: number, nowMs: number) => BarRevision[];
+  /** Returns no revision unless a note has become missed. */
+  gradeMisses: (nowMs: number) => BarRevision[];
   /** Returns the index of the first bar that a hit still to be delivered could change. */
   getUnsettledBarIndex: (nowMs: number) => number;
   /** Returns the final grades of the settled bars before `endBarIndex`. */
@@ -64,10 +65,16 @@ export function createGrader(
   const barCount = countBars(plan.range);
   const hitLog = createHitLog(plan.writtenVoices);
   let uncommittedBarIndex = timeline.startBarIndex;
-  let ungradedFromMs = Infinity;
+  /** No note before this time is waiting for a grade. */
+  let pendingFromMs = timeline.startTimeMs;
 
   function getEarliestHitTimeMs(): number {
     return getBarTimeMs(timeline, uncommittedBarIndex) - windowMs;
+  }
+
+  /** Every hit that could match a note before the returned time has been delivered. */
+  function getSettledTimeMs(nowMs: number): number {
+    return nowMs - windowMs - DELIVERY_ALLOWANCE_MS;
   }
 
   function listNotes(bars: GradedBar[], fromMs: number, toMs: number): ScheduledNote[] {
@@ -101,7 +108,7 @@ export function createGrader(
   }
 
   /** Grades the hits from `fromMs` to `toMs`. Only a note before `missedBeforeMs` can be missed. */
-  function gradeSpan(fromMs: number, toMs: number, missedBeforeMs: number): GradedBar[] {
+  function gradeSpan(fromMs: number, toMs: number, missedBeforeMs: number) {
     const firstBarIndex = getOpenBarIndex(fromMs);
     const bars: GradedBar[] = [];
     for (let index = firstBarIndex; index <= getOpenBarIndex(toMs + windowMs); index += 1) {
@@ -111,6 +118,7 @@ export function createGrader(
     const rules = { profile, substitutes: getSubstitutes() };
     const hits = hitLog.listHits(fromMs, toMs);
     const { matchesByNote, unmatchedHits } = matchHits(notes, hits, rules);
+    let firstPendingMs = toMs + windowMs;
 
     for (const note of notes) {
       const { tick, voice, bar } = note;
@@ -122,13 +130,27 @@ export function createGrader(
         bar.hits.push(hit);
       } else if (note.timeMs < missedBeforeMs) {
         bar.notes.push({ tick, voice, grade: "missed", offsetMs: null, velocity: null });
+      } else {
+        firstPendingMs = Math.min(firstPendingMs, note.timeMs);
       }
     }
     for (const hit of unmatchedHits) {
       const bar = bars[getOpenBarIndex(hit.timeMs) - firstBarIndex];
       if (bar) addUnmatchedHit(bar, hit);
     }
-    return bars;
+    return { bars, firstPendingMs };
+  }
+
+  /** Regrades what can have changed from `changeTimeMs` on. */
+  function reviseGrades(changeTimeMs: number, nowMs: number): BarRevision[] {
+    const revisedFromMs = Math.min(changeTimeMs, pendingFromMs) - REVISION_WINDOW_MS;
+    const fromMs = Math.max(getEarliestHitTimeMs(), revisedFromMs - MATCH_CONTEXT_MS);
+    const span = gradeSpan(fromMs, nowMs + TIMESTAMP_LEAD_MS, getSettledTimeMs(nowMs));
+    pendingFromMs = span.firstPendingMs;
+    return span.bars.map(({ barIndex, notes, extras }) => {
+      const fromTick = getTickInBar(timeline, barIndex, revisedFromMs);
+      return { barIndex, notes, extras, fromTick };
+    });
   }
 
   function createPlayedBar(bar: GradedBar): PlayedBar {
@@ -148,34 +170,21 @@ export function createGrader(
   }
 
   return {
-    addHit(hit, timeMs) {
-      hitLog.addHit(hit, timeMs);
-      ungradedFromMs = Math.min(ungradedFromMs, timeMs);
+    gradeHit(hit, hitTimeMs, nowMs) {
+      hitLog.addHit(hit, hitTimeMs);
+      return reviseGrades(hitTimeMs, nowMs);
     },
 
-    gradeRecent(nowMs) {
-      const revisedFromMs = Math.min(ungradedFromMs, nowMs) - REVISION_WINDOW_MS;
-      ungradedFromMs = nowMs;
-      const fromMs = Math.max(getEarliestHitTimeMs(), revisedFromMs - MATCH_CONTEXT_MS);
-      const missedBeforeMs = nowMs - windowMs - DELIVERY_ALLOWANCE_MS;
-      const bars = gradeSpan(fromMs, nowMs + TIMESTAMP_LEAD_MS, missedBeforeMs);
-      return bars.map(({ barIndex, notes, extras }) => {
-        const fromTick = getTickInBar(timeline, barIndex, revisedFromMs);
-        return { barIndex, notes, extras, fromTick };
-      });
-    },
+    gradeMisses: (nowMs) =>
+      pendingFromMs < getSettledTimeMs(nowMs) ? reviseGrades(nowMs, nowMs) : [],
 
-    getUnsettledBarIndex: (nowMs) =>
-      getBarIndex(timeline, nowMs - windowMs - DELIVERY_ALLOWANCE_MS),
+    getUnsettledBarIndex: (nowMs) => getBarIndex(timeline, getSettledTimeMs(nowMs)),
 
     commitBars(endBarIndex) {
       // Later hits are left out even if they have arrived, so delivery delay cannot affect a score.
       const barlineTimeMs = getBarTimeMs(timeline, endBarIndex);
-      const bars = gradeSpan(
-        getEarliestHitTimeMs(),
-        barlineTimeMs + windowMs,
-        barlineTimeMs,
-      ).filter((bar) => bar.barIndex < endBarIndex);
+      const span = gradeSpan(getEarliestHitTimeMs(), barlineTimeMs + windowMs, barlineTimeMs);
+      const bars = span.bars.filter((bar) => bar.barIndex < endBarIndex);
       uncommittedBarIndex = endBarIndex;
       hitLog.consumeHits(bars.flatMap((bar) => bar.hits));
       hitLog.dropHitsBefore(getEarliestHitTimeMs());
@@ -185,7 +194,7 @@ export function createGrader(
     interrupt(nowMs) {
       const barIndex = Math.max(uncommittedBarIndex, getBarIndex(timeline, nowMs));
       const missedBeforeMs = Math.max(getBarTimeMs(timeline, barIndex), nowMs - windowMs);
-      const bars = gradeSpan(getEarliestHitTimeMs(), nowMs + TIMESTAMP_LEAD_MS, missedBeforeMs);
+      const { bars } = gradeSpan(getEarliestHitTimeMs(), nowMs + TIMESTAMP_LEAD_MS, missedBeforeMs);
       return {
         completedBars: bars.filter((bar) => bar.barIndex < barIndex).map(createPlayedBar),
         partialBars: bars

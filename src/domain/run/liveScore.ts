@@ -95,6 +95,7 @@ export function createLiveScore(
 
   return {
     applyRevisions(revisions) {
+      if (revisions.length === 0) return;
       for (const revision of revisions) {
         const index = revision.barIndex - committedBarCount;
         while (provisionalBars.length <= index) provisionalBars.push(countBar(NO_GRADES));

@@ -77,8 +77,8 @@ export function createSegment(context: SegmentContext, countInBars: number) {
     },
 
     addHit(hit: HitEvent) {
-      grader.addHit(hit, getHitTimeMs(hit.timestampMs, getInput().latency));
-      liveScore.applyRevisions(grader.gradeRecent(getGradingTimeMs()));
+      const hitTimeMs = getHitTimeMs(hit.timestampMs, getInput().latency);
+      liveScore.applyRevisions(grader.gradeHit(hit, hitTimeMs, getGradingTimeMs()));
     },
 
     /** Refills the audio look-ahead, and shows the notes that have become missed. */
@@ -87,7 +87,7 @@ export function createSegment(context: SegmentContext, countInBars: number) {
       scheduledUntilMs = scheduleAhead(audio, source, scheduledUntilMs, clock.getTimeMs());
       const timeMs = getGradingTimeMs();
       display.setPosition(Math.max(startBarIndex, getPositionBars(timeline, timeMs)));
-      liveScore.applyRevisions(grader.gradeRecent(timeMs));
+      liveScore.applyRevisions(grader.gradeMisses(timeMs));
       liveScore.settleBars(grader.getUnsettledBarIndex(timeMs));
     },
 
