@@ -2,6 +2,7 @@ import { DateTime } from "luxon";
 
 import { FIRST_LESSON, LESSONS } from "@/content/catalog";
 import { storeRun } from "@/database/runs";
+import { PASS_ACCURACY } from "@/domain/grading/score";
 import type { RunRecord } from "@/domain/progress/types";
 import { FULL_TEMPO_PCT } from "@/domain/run/tempo";
 import { writeSyncedData } from "@/store/ownerData";
@@ -90,9 +91,15 @@ export function saveRuns(records: readonly RunRecord[]): AppThunk {
 export function addSampleHistory(options: SampleHistoryOptions = {}): AppThunk {
   return (dispatch, _getState, { services }) => {
     const random = createSeededRandom(RANDOM_SEED);
-    const records = planRuns(options).map((run) =>
-      createSampleRun({ ...run, id: services.createId() }, random),
-    );
+    const records: RunRecord[] = [];
+    for (const run of planRuns(options)) {
+      let record;
+      // A run at full tempo is retried until it passes.
+      do {
+        record = createSampleRun({ ...run, id: services.createId() }, random);
+        records.push(record);
+      } while (record.qualifyingAccuracy !== null && record.qualifyingAccuracy < PASS_ACCURACY);
+    }
     return dispatch(saveRuns(records));
   };
 }

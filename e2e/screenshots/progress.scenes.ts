@@ -38,9 +38,12 @@ scene("first use of Progress", async ({ page, capture }) => {
 scene("Progress after ten weeks", async ({ page, capture }) => {
   await launchAsGuest(page);
   await addSampleHistory(page, { passedLessonCount: 11 });
+  await page.getByText("Tighten your kick").scrollIntoViewIfNeeded();
+  await capture("home-streak");
   await openTab(page, "Progress");
   await capture("progress-filled");
-  await page.getByRole("radio", { name: "Expert" }).click();
+  await page.getByRole("radio", { name: "Easy" }).click();
+  await capture("progress-filtered");
   await page.getByRole("img", { name: /^Week of .* min$/ }).scrollIntoViewIfNeeded();
   await capture("progress-calendar");
 });
@@ -65,7 +68,7 @@ scene("a day's sessions in each sync state", async ({ page, context, capture }) 
   await expect(page.getByText("Not synced")).toBeVisible();
   await context.setOffline(true);
   await saveRunToday(page, {
-    lessonTitle: "Half-time shuffle with ghost notes and r",
+    lessonTitle: "Half-time shuffle with ghosts and a ride",
     accuracy: 96,
   });
   await capture("progress-day");

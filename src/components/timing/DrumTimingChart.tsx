@@ -1,11 +1,13 @@
-import { View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
-import { Column, Row, Text } from "@/components/ui";
+import { Column, Row, Text, useMeasuredSize } from "@/components/ui";
 import { formatOffset } from "@/domain/grading/labels";
 import type { DrumTiming } from "@/domain/grading/types";
 import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
 import { formatOffsetChange, gradeMeanOffset } from "@/domain/progress/timing";
-import { applyOpacity, createStylesHook, radii, useTheme } from "@/theme";
+import { MAX_FONT_SCALE } from "@/theme";
+
+import { OffsetTrack } from "./OffsetTrack";
 
 /** The three drums of a groove come first. */
 const ROW_ORDER: DrumVoice[] = [
@@ -27,7 +29,11 @@ const ROW_ORDER: DrumVoice[] = [
 /** The offset at each end of the axis, unless a row needs more. */
 const MIN_AXIS_LIMIT_MS = 60;
 const AXIS_MARGIN_MS = 8;
-const MARKER_SIZE = 14;
+
+/** Column widths at a text scale of 1. */
+const NAME_WIDTH = 86;
+const FIGURES_WIDTH = 92;
+const MIN_TRACK_WIDTH = 72;
 
 type DrumTimingChartProps = {
   timings: readonly DrumTiming[];
@@ -35,35 +41,46 @@ type DrumTimingChartProps = {
   previousTimings?: readonly DrumTiming[];
 };
 
-/** One row for each drum: a marker at its mean offset, in a band of one standard deviation. */
+/** Null when the text leaves the track too little room, which puts the track on its own line. */
+type TextWidths = { name: number; figures: number } | null;
+
+function useTextWidths(chartWidth: number): TextWidths {
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isNarrow =
+    chartWidth > 0 && chartWidth < scale * (NAME_WIDTH + MIN_TRACK_WIDTH + FIGURES_WIDTH);
+  return isNarrow ? null : { name: scale * NAME_WIDTH, figures: scale * FIGURES_WIDTH };
+}
+
+/** One row for each drum, with its mean offset and its spread. */
 export function DrumTimingChart({ timings, previousTimings = [] }: DrumTimingChartProps) {
-  const styles = useStyles();
+  const { width, onLayout } = useMeasuredSize();
+  const textWidths = useTextWidths(width);
   const axisLimitMs = Math.max(
     MIN_AXIS_LIMIT_MS,
     ...timings.map((timing) => Math.abs(timing.meanOffsetMs) + timing.spreadMs + AXIS_MARGIN_MS),
   );
   const rows = [...timings].sort((a, b) => ROW_ORDER.indexOf(a.voice) - ROW_ORDER.indexOf(b.voice));
   return (
-    <Column gap="sm">
+    <Column gap="sm" onLayout={onLayout}>
       {rows.map((timing) => (
         <TimingRow
           key={timing.voice}
           timing={timing}
           previousTiming={previousTimings.find(({ voice }) => voice === timing.voice)}
           axisLimitMs={axisLimitMs}
+          textWidths={textWidths}
         />
       ))}
-      <Row gap="xs" aria-hidden>
-        <View style={styles.name} />
-        <Row flex={1} justify="space-between">
-          <Text variant="caption" color="muted">
-            Early
+      <Row
+        aria-hidden
+        justify="space-between"
+        style={{ marginLeft: textWidths?.name, marginRight: textWidths?.figures }}
+      >
+        {["Early", "Late"].map((label) => (
+          <Text key={label} variant="caption" color="muted">
+            {label}
           </Text>
-          <Text variant="caption" color="muted">
-            Late
-          </Text>
-        </Row>
-        <View style={styles.figures} />
+        ))}
       </Row>
     </Column>
   );
@@ -76,89 +93,46 @@ function formatDetail(timing: DrumTiming, previousTiming?: DrumTiming): string |
   return timing.misses > 0 ? `${timing.misses} missed` : null;
 }
 
-type TimingRowProps = { timing: DrumTiming; previousTiming?: DrumTiming; axisLimitMs: number };
+type TimingRowProps = {
+  timing: DrumTiming;
+  previousTiming?: DrumTiming;
+  axisLimitMs: number;
+  textWidths: TextWidths;
+};
 
-function TimingRow({ timing, previousTiming, axisLimitMs }: TimingRowProps) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const { voice, meanOffsetMs, spreadMs } = timing;
+function TimingRow({ timing, previousTiming, axisLimitMs, textWidths }: TimingRowProps) {
   const hasHits = timing.hits > 0;
-  const grade = hasHits ? gradeMeanOffset(meanOffsetMs) : "missed";
-  const summary = hasHits ? formatOffset(meanOffsetMs) : "No hits";
+  const name = VOICE_LABELS[timing.voice];
+  const grade = hasHits ? gradeMeanOffset(timing.meanOffsetMs) : "missed";
+  const summary = hasHits ? formatOffset(timing.meanOffsetMs) : "No hits";
+  const spread = hasHits && `give or take ${Math.round(timing.spreadMs)} ms`;
   const detail = formatDetail(timing, previousTiming);
-  const spreadLabel = hasHits && `give or take ${Math.round(spreadMs)} ms`;
-  const toTrackPct = (durationMs: number) => `${(50 * durationMs) / axisLimitMs}%` as const;
+  const figureStyle = { width: textWidths?.figures };
+  const track = <OffsetTrack timing={timing} axisLimitMs={axisLimitMs} />;
 
   return (
-    <Row
+    <Column
       accessible
       role="img"
-      aria-label={[VOICE_LABELS[voice], summary, spreadLabel, detail].filter(Boolean).join(", ")}
-      gap="xs"
+      aria-label={[name, summary, spread, detail].filter(Boolean).join(", ")}
     >
-      <Text variant="label" style={styles.name}>
-        {VOICE_LABELS[voice]}
-      </Text>
-      <View style={styles.track}>
-        <View style={styles.centerLine} />
-        {hasHits && (
-          <>
-            <View
-              style={[
-                styles.band,
-                {
-                  left: toTrackPct(axisLimitMs + meanOffsetMs - spreadMs),
-                  width: toTrackPct(2 * spreadMs),
-                  backgroundColor: applyOpacity(colors[grade], 0.28),
-                },
-              ]}
-            />
-            <View
-              style={[
-                styles.marker,
-                { left: toTrackPct(axisLimitMs + meanOffsetMs), backgroundColor: colors[grade] },
-              ]}
-            />
-          </>
-        )}
-      </View>
-      <Column style={styles.figures}>
-        <Text variant="label" color={grade} align="right">
-          {summary}
+      <Row justify="space-between">
+        <Text variant="label" style={{ width: textWidths?.name }}>
+          {name}
         </Text>
-        {detail !== null && (
-          <Text variant="caption" color="muted" align="right">
-            {detail}
+        {textWidths && <Column flex={1}>{track}</Column>}
+        <Column>
+          <Text variant="label" color={grade} align="right" style={figureStyle}>
+            {summary}
           </Text>
-        )}
-      </Column>
-    </Row>
+          {detail !== null && (
+            <Text variant="caption" color="muted" align="right" style={figureStyle}>
+              {detail}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {!textWidths && track}
+    </Column>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  name: { width: 78 },
-  figures: { width: 86 },
-  track: {
-    flex: 1,
-    height: 10,
-    justifyContent: "center",
-    borderRadius: radii.full,
-    backgroundColor: colors.inset,
-  },
-  centerLine: {
-    position: "absolute",
-    alignSelf: "center",
-    width: 1,
-    height: 22,
-    backgroundColor: colors.borderStrong,
-  },
-  band: { position: "absolute", height: "100%", borderRadius: radii.full },
-  marker: {
-    position: "absolute",
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    borderRadius: radii.full,
-  },
-}));

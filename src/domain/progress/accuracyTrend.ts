@@ -22,7 +22,7 @@ export function getLatestAccuracy(weeks: readonly WeekSummary[]) {
 /** Returns limits, within 0 to 100, that enclose every accuracy. `weeks` must have one. */
 export function getAccuracyAxis(weeks: readonly WeekSummary[]): { min: number; max: number } {
   const accuracies = listAccuracies(weeks);
-  const upperLimit = Math.ceil(Math.max(...accuracies) / AXIS_STEP) * AXIS_STEP;
+  const upperLimit = (Math.floor(Math.max(...accuracies) / AXIS_STEP) + 1) * AXIS_STEP;
   const lowerLimit = Math.floor(Math.min(...accuracies) / AXIS_STEP) * AXIS_STEP;
   const max = Math.min(100, Math.max(MIN_AXIS_SPAN, upperLimit));
   return { min: Math.min(lowerLimit, max - MIN_AXIS_SPAN), max };

@@ -166,11 +166,11 @@ describe("a day's sessions", () => {
   test("show the server's refusal", async () => {
     const network = await renderOfflineSession();
     const data = {
-      code: "validation_failed",
+      code: "invalid_request",
       field: "sessions.0.bpm",
       message: "bpm is out of range",
     };
-    network.stubResponse({ path: "/v1/sync/push", status: 422, data });
+    network.stubResponse({ path: "/v1/sync/push", status: 400, data });
     await act(async () => network.setOnline(true));
     expect(await screen.findByText(/couldn’t accept its tempo/)).toBeOnTheScreen();
   });

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { Card, SegmentedControl, Text } from "@/components/ui";
 import { formatAccuracy, PROFILE_LABELS } from "@/domain/grading/labels";
 import { PROFILES } from "@/domain/grading/profiles";
-import { getLatestAccuracy } from "@/domain/progress/accuracyTrend";
+import { getAccuracyAxis, getLatestAccuracy } from "@/domain/progress/accuracyTrend";
 import type { LocalDate } from "@/domain/progress/dates";
 import type { History } from "@/domain/progress/history";
 import { listTrendWeeks, type ProfileFilter } from "@/domain/progress/weeks";
 
-import { ACCURACY_AXIS_WIDTH, AccuracyChart } from "./AccuracyChart";
+import { AccuracyChart } from "./AccuracyChart";
 import { EmptyChart } from "./EmptyChart";
 import { WeekChartFrame } from "./WeekChartFrame";
 
@@ -28,7 +28,7 @@ export function AccuracyCard({ history, today }: { history: History; today: Loca
       {latest ? (
         <WeekChartFrame
           weeks={weeks}
-          axisWidth={ACCURACY_AXIS_WIDTH}
+          axis={getAccuracyAxis(weeks)}
           describeWeek={({ accuracy }) =>
             accuracy === null ? "no practice" : formatAccuracy(accuracy)
           }
@@ -39,7 +39,7 @@ export function AccuracyCard({ history, today }: { history: History; today: Loca
       )}
       {latest?.change === null && (
         <Text variant="bodySmall" color="muted">
-          A second week of practice turns this dot into a trend.
+          One more week of practice shows your trend.
         </Text>
       )}
       <SegmentedControl

@@ -2,11 +2,9 @@ import { type DataSet, LineChart } from "react-native-gifted-charts";
 
 import { getAccuracyAxis, listPractisedRanges } from "@/domain/progress/accuracyTrend";
 import type { WeekSummary } from "@/domain/progress/weeks";
-import { typography, useTheme } from "@/theme";
+import { useTheme } from "@/theme";
 
-import type { PlotSize } from "./WeekChartFrame";
-
-export const ACCURACY_AXIS_WIDTH = 30;
+import { FRAMED_CHART_PROPS, type PlotSize } from "./WeekChartFrame";
 
 const SECTION_COUNT = 2;
 /** Room for the marker of the first and the last week. */
@@ -22,16 +20,11 @@ export function AccuracyChart({ weeks, width, height }: AccuracyChartProps) {
   const latestIndex = ranges.at(-1)?.endIndex;
   const data = weeks.map((week) => ({ value: week.accuracy ?? undefined }));
   const latestWeek = { data, startIndex: latestIndex, endIndex: latestIndex };
+  const gaps = ranges
+    .slice(1)
+    .map((range, index) => ({ startIndex: ranges[index]?.endIndex, endIndex: range.startIndex }));
+  // gifted-charts gives the nth fill to the nth layer, so the filled layers must come first.
   const layers: DataSet[] = [
-    {
-      data,
-      startIndex: ranges[0]?.startIndex,
-      endIndex: latestIndex,
-      color: colors.borderStrong,
-      thickness: 1.5,
-      strokeDashArray: [3, 5],
-      hideDataPoints: true,
-    },
     ...ranges.map((range) => ({
       data,
       ...range,
@@ -45,34 +38,35 @@ export function AccuracyChart({ weeks, width, height }: AccuracyChartProps) {
       startOpacity: 0.18,
       endOpacity: 0.03,
     })),
+    ...gaps.map((gap) => ({
+      data,
+      ...gap,
+      color: colors.borderStrong,
+      thickness: 1.5,
+      strokeDashArray: [3, 5],
+      hideDataPoints: true,
+    })),
     { ...latestWeek, dataPointsColor: colors.primary, dataPointsRadius: 7 },
     { ...latestWeek, dataPointsColor: colors.brass, dataPointsRadius: 4.5 },
   ];
-  const plotWidth = width - ACCURACY_AXIS_WIDTH;
 
   return (
     <LineChart
+      {...FRAMED_CHART_PROPS}
       dataSet={layers}
-      width={plotWidth}
+      width={width}
       height={height}
       initialSpacing={SIDE_PADDING}
       endSpacing={0}
-      spacing={(plotWidth - 2 * SIDE_PADDING) / (weeks.length - 1)}
+      spacing={(width - 2 * SIDE_PADDING) / (weeks.length - 1)}
       yAxisOffset={axis.min}
       maxValue={axis.max - axis.min}
       mostNegativeValue={0}
       noOfSections={SECTION_COUNT}
       noOfSectionsBelowXAxis={0}
-      showFractionalValues={false}
-      yAxisExtraHeight={4}
-      yAxisLabelWidth={ACCURACY_AXIS_WIDTH}
-      yAxisLabelContainerStyle={{ alignItems: "flex-start" }}
-      yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
-      yAxisThickness={0}
       xAxisColor={colors.border}
       rulesColor={colors.inset}
       rulesType="solid"
-      disableScroll
     />
   );
 }

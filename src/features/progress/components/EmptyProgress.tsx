@@ -1,4 +1,4 @@
-import Svg, { Circle, Path, Rect } from "react-native-svg";
+import Svg, { Ellipse, Path, Rect } from "react-native-svg";
 
 import { Button, Column, EmptyState } from "@/components/ui";
 import { FIRST_LESSON } from "@/content/catalog";
@@ -52,17 +52,19 @@ function RisingNotes() {
           strokeWidth={1.5}
         />
         <Path
-          d="M62.5 126V68M112.5 108V52M162.5 99V36M212.5 72V21"
+          d="M62.5 124V68M112.5 106V52M162.5 97V36M212.5 70V21"
           stroke={colors.primary}
           strokeWidth={3}
         />
         <Path d="M61 64L214 17V26L61 73Z" fill={colors.primary} />
         {NOTE_CENTERS.map(({ x, y }, index) => (
-          <Circle
+          <Ellipse
             key={x}
             cx={x}
             cy={y}
-            r={8.5}
+            rx={9}
+            ry={6.5}
+            transform={`rotate(-22 ${x} ${y})`}
             fill={index === NOTE_CENTERS.length - 1 ? colors.brass : colors.primary}
             stroke={colors.primary}
             strokeWidth={3}

@@ -9,7 +9,7 @@ import { listTrendWeeks, type WeekSummary } from "@/domain/progress/weeks";
 import { useTheme } from "@/theme";
 
 import { EmptyChart } from "./EmptyChart";
-import { type PlotSize, WeekChartFrame } from "./WeekChartFrame";
+import { FRAMED_CHART_PROPS, type PlotSize, WeekChartFrame } from "./WeekChartFrame";
 
 /** The share of a week's width that its bar fills. */
 const BAR_WIDTH_RATIO = 0.7;
@@ -25,7 +25,7 @@ export function MinutesCard({ history, today }: { history: History; today: Local
       title="Minutes by week"
       titleAccessory={
         <Text variant="label" color="muted">
-          {formatDuration(totalSec)} in all
+          {formatDuration(totalSec)}
         </Text>
       }
     >
@@ -69,6 +69,7 @@ function MinutesChart({ weeks, width, height }: PlotSize & { weeks: readonly Wee
   }));
   return (
     <BarChart
+      {...FRAMED_CHART_PROPS}
       data={bars}
       width={width}
       height={height}
@@ -80,13 +81,8 @@ function MinutesChart({ weeks, width, height }: PlotSize & { weeks: readonly Wee
       barBorderTopLeftRadius={BAR_RADIUS}
       barBorderTopRightRadius={BAR_RADIUS}
       xAxisColor={colors.border}
-      yAxisExtraHeight={8}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      hideYAxisText
       hideRules
       disablePress
-      disableScroll
     />
   );
 }

@@ -102,7 +102,7 @@ function GoalRing({ durationSec }: { durationSec: number }) {
 }
 
 const styles = StyleSheet.create({
-  leadingText: { flexShrink: 1 },
+  leadingText: { flex: 1 },
   // An SVG circle starts at three o'clock.
   ring: { transform: [{ rotate: "-90deg" }] },
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Settings } from "@/domain/settings/settings";
 import { selectSettings, updateSettings } from "@/store/settingsSlice";
@@ -60,10 +60,18 @@ test("Licences shows the samples' notice", async () => {
 });
 
 describe("latency offset", () => {
-  test("is stored when a drag ends", async () => {
+  test("is -100 ms after a drag to the start of the slider", async () => {
     const app = await renderSettings();
-    await fireEvent(screen.getByLabelText("Latency offset"), "slidingComplete", -40);
-    expect(await app.readStoredSettings()).toMatchObject({ latencyOffsetMs: -40 });
+    await fireEvent(screen.getByLabelText("Latency offset"), "slidingComplete", 0);
+    expect(await app.readStoredSettings()).toMatchObject({ latencyOffsetMs: -100 });
+  });
+
+  test("is stored when the slider moves without a drag", async () => {
+    const { store } = await renderSettings();
+    await fireEvent(screen.getByLabelText("Latency offset"), "valueChange", 0);
+    await waitFor(() => expect(selectSettings(store.getState()).latencyOffsetMs).toBe(-100), {
+      timeout: 10_000,
+    });
   });
 
   test.each([
@@ -109,6 +117,6 @@ describe("metronome preview", () => {
     const { services } = await renderSettings();
     services.audio.isStartFailing = true;
     await pressControl("button", "Preview metronome");
-    expect(screen.getByText(/The sound didn’t start/)).toBeOnTheScreen();
+    expect(screen.getByText(/The sound couldn’t start/)).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,7 @@
-import { SegmentedControl } from "@/components/ui";
-import { getPlayableProfile, isProfileAvailable } from "@/domain/entitlement/freeTier";
-import { PROFILE_LABELS } from "@/domain/grading/labels";
-import { GRADING_WINDOWS, PROFILES } from "@/domain/grading/profiles";
+import { getPlayableProfile } from "@/domain/entitlement/freeTier";
+import { GRADING_WINDOWS } from "@/domain/grading/profiles";
 import type { Profile } from "@/domain/grading/types";
-import { useProGate } from "@/features/billing";
+import { ProfilePicker } from "@/features/billing";
 import { selectIsPro } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 
@@ -12,35 +10,14 @@ import { ControlItem } from "./ControlItem";
 type DefaultProfileItemProps = { profile: Profile; onChange: (profile: Profile) => void };
 
 export function DefaultProfileItem({ profile, onChange }: DefaultProfileItemProps) {
-  const isPro = useAppSelector(selectIsPro);
-  const runWithPro = useProGate();
-  const playableProfile = getPlayableProfile(profile, isPro);
-  const options = PROFILES.map((value) => ({
-    value,
-    label: PROFILE_LABELS[value],
-    ...(!isProfileAvailable(value, isPro) && {
-      icon: "lock-closed" as const,
-      accessibilityLabel: `${PROFILE_LABELS[value]}, needs Pro`,
-    }),
-  }));
-
-  function selectProfile(nextProfile: Profile) {
-    if (isProfileAvailable(nextProfile, isPro)) onChange(nextProfile);
-    else runWithPro("expert", () => onChange(nextProfile));
-  }
-
+  const playableProfile = getPlayableProfile(profile, useAppSelector(selectIsPro));
   return (
     <ControlItem
       icon="speedometer-outline"
       title="Default profile"
       subtitle={`Perfect is within ${GRADING_WINDOWS[playableProfile].perfectMs} ms`}
     >
-      <SegmentedControl
-        label="Default profile"
-        options={options}
-        value={playableProfile}
-        onChange={selectProfile}
-      />
+      <ProfilePicker label="Default profile" value={playableProfile} onChange={onChange} />
     </ControlItem>
   );
 }

@@ -1,9 +1,14 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { Column, IconButton, Row, Slider, Text } from "@/components/ui";
 import { MAX_LATENCY_OFFSET_MS } from "@/domain/settings/settings";
 
 import { ControlItem } from "./ControlItem";
+
+/** The slider library treats a value of 0 as unset, so its range starts at 0 and not below. */
+const SLIDER_CENTER = MAX_LATENCY_OFFSET_MS;
+
+const COMMIT_DELAY_MS = 800;
 
 function formatSignedOffset(offsetMs: number): string {
   if (offsetMs === 0) return "0 ms";
@@ -13,7 +18,7 @@ function formatSignedOffset(offsetMs: number): string {
 type LatencyOffsetItemProps = { offsetMs: number; onChange: (offsetMs: number) => void };
 
 export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps) {
-  // A drag is stored once, when it ends.
+  // A drag is stored when it ends or rests, not at each step.
   const [draggedOffsetMs, setDraggedOffsetMs] = useState<number | null>(null);
   const valueText = formatSignedOffset(draggedOffsetMs ?? offsetMs);
 
@@ -21,6 +26,14 @@ export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps
     setDraggedOffsetMs(null);
     onChange(nextOffsetMs);
   }
+
+  // TalkBack and keyboards move the slider without ending a drag.
+  const commitRestingOffset = useEffectEvent(commitOffset);
+  useEffect(() => {
+    if (draggedOffsetMs === null) return;
+    const timer = setTimeout(() => commitRestingOffset(draggedOffsetMs), COMMIT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [draggedOffsetMs]);
 
   return (
     <ControlItem
@@ -42,13 +55,13 @@ export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps
         <Column flex={1}>
           <Slider
             label="Latency offset"
-            value={offsetMs}
+            value={offsetMs + SLIDER_CENTER}
             valueText={valueText}
-            min={-MAX_LATENCY_OFFSET_MS}
-            max={MAX_LATENCY_OFFSET_MS}
+            min={0}
+            max={2 * SLIDER_CENTER}
             step={1}
-            onChange={setDraggedOffsetMs}
-            onCommit={commitOffset}
+            onChange={(value) => setDraggedOffsetMs(value - SLIDER_CENTER)}
+            onCommit={(value) => commitOffset(value - SLIDER_CENTER)}
           />
         </Column>
         <IconButton
@@ -59,8 +72,7 @@ export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps
         />
       </Row>
       <Text variant="caption" color="muted">
-        Fine-tunes your calibration. Raise it if hits that felt right are marked late, and lower it
-        if they’re marked early.
+        Raise it if hits that felt right are marked late, and lower it if they’re marked early.
       </Text>
     </ControlItem>
   );

@@ -1,4 +1,5 @@
-import { IconButton, Notice, SegmentedControl } from "@/components/ui";
+import { AudioFailureNotice } from "@/components/audio/AudioFailureNotice";
+import { IconButton, SegmentedControl } from "@/components/ui";
 import type { Pattern } from "@/domain/lesson/types";
 import { DEFAULT_SETTINGS, type MetronomeSound } from "@/domain/settings/settings";
 import { usePlayback } from "@/services/audio/usePlayback";
@@ -46,12 +47,7 @@ export function MetronomeSoundItem({ sound, onChange }: MetronomeSoundItemProps)
         value={sound}
         onChange={selectSound}
       />
-      {hasAudioFailed && (
-        <Notice
-          tone="danger"
-          message="The sound didn’t start. Close other audio apps and try again."
-        />
-      )}
+      {hasAudioFailed && <AudioFailureNotice onRetry={() => playPreview(sound)} />}
     </ControlItem>
   );
 }
