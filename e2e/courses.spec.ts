@@ -39,6 +39,14 @@ test("a locked lesson says what opens it, shows its staff and can be heard", asy
   await expect(getButton(page, "Stop listening")).toBeVisible();
 });
 
+test("the introduction follows the music bar by bar", async ({ page }) => {
+  await getButton(page, "Play lesson").click();
+
+  await getButton(page, "Listen to the lesson").click();
+
+  await expect(page.getByRole("dialog").getByText("Bar 2", { exact: true })).toBeVisible();
+});
+
 test("Courses opens at the course in progress", async ({ page }) => {
   await grantPro(page);
   await saveRun(page, createTestRun({ lessonId: "bossa-01" }));

@@ -1,7 +1,7 @@
-import { LESSON_IDS, LESSONS } from "@/content/catalog";
+import { FIRST_LESSON, LESSON_IDS, LESSONS } from "@/content/catalog";
 import type { CatalogLesson } from "@/content/types";
 import type { Subscription } from "@/domain/entitlement/entitlement";
-import { getNextLesson } from "@/domain/lesson/progression";
+import { getNextLesson, getReviewLesson } from "@/domain/lesson/progression";
 import type { ProgressByLesson } from "@/domain/progress/types";
 
 /** In the last three kinds, `lesson` needs Pro. */
@@ -10,7 +10,8 @@ export type NextLessonState = {
   lesson: CatalogLesson;
 };
 
-type HomeState = NextLessonState | { kind: "allPassed" };
+/** With every lesson passed, `lesson` is the one with the most room to improve. */
+type HomeState = NextLessonState | { kind: "allPassed"; lesson: CatalogLesson };
 
 export function getHomeState(
   progressByLesson: ProgressByLesson,
@@ -18,7 +19,10 @@ export function getHomeState(
 ): HomeState {
   const isPro = status === "active";
   const lesson = getNextLesson(LESSONS, progressByLesson, isPro);
-  if (!lesson) return { kind: "allPassed" };
+  if (!lesson) {
+    const reviewLesson = getReviewLesson(LESSONS, progressByLesson, isPro);
+    return { kind: "allPassed", lesson: reviewLesson ?? FIRST_LESSON };
+  }
   if (!isPro && !lesson.isFree) {
     return { kind: status === "free" ? "freeLessonsPassed" : status, lesson };
   }

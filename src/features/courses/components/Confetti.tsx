@@ -13,15 +13,16 @@ import { motion, useTheme } from "@/theme";
 
 const PIECE_COUNT = 18;
 const BURST_DURATION_MS = 900;
-const BURST_RADIUS = { x: 124, y: 50 };
+const OUTER_RADIUS = { x: 124, y: 52 };
+const INNER_RADIUS = { x: 84, y: 46 };
 
-/** The pieces end on an ellipse, every second one nearer its centre. */
+/** End positions, alternating between two concentric ellipses. */
 const PIECES = Array.from({ length: PIECE_COUNT }, (_, index) => {
   const angleRad = (index / PIECE_COUNT) * 2 * Math.PI;
-  const radiusScale = index % 2 === 0 ? 1 : 0.7;
+  const radius = index % 2 === 0 ? OUTER_RADIUS : INNER_RADIUS;
   return {
-    x: Math.cos(angleRad) * BURST_RADIUS.x * radiusScale,
-    y: Math.sin(angleRad) * BURST_RADIUS.y * radiusScale,
+    x: Math.cos(angleRad) * radius.x,
+    y: Math.sin(angleRad) * radius.y,
     rotationDeg: 180 + index * 47,
     isBrass: index % 3 !== 0,
   };

@@ -60,7 +60,7 @@ export function CourseCelebration({ course }: { course: CatalogCourse }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { alignItems: "center", gap: spacing.xs },
-  illustration: { height: 108, alignItems: "center", justifyContent: "center" },
+  illustration: { height: 120, alignItems: "center", justifyContent: "center" },
   medal: {
     padding: spacing.lg + spacing.xxs,
     borderRadius: radii.full,

@@ -15,11 +15,11 @@ export function LessonPager({ lesson, onSelect }: LessonPagerProps) {
 
   return (
     <Row gap="md">
-      <IconButton icon="caret-back" label="Preview the previous lesson" {...getButtonProps(-1)} />
+      <IconButton icon="arrow-back" label="Preview the previous lesson" {...getButtonProps(-1)} />
       <Text variant="label">
         {lesson.order} of {lessonIds.length}
       </Text>
-      <IconButton icon="caret-forward" label="Preview the next lesson" {...getButtonProps(1)} />
+      <IconButton icon="arrow-forward" label="Preview the next lesson" {...getButtonProps(1)} />
     </Row>
   );
 }

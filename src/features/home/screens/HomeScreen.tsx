@@ -45,14 +45,14 @@ export function HomeScreen() {
     </>
   );
 
-  const courseCard = state.kind !== "allPassed" && (
+  const courseCard = (
     <CurrentCourseCard courseId={state.lesson.courseId} hasLessonList={isTablet} />
   );
 
   return (
     <Screen>
       <HomeHeader />
-      {isTablet && courseCard ? (
+      {isTablet ? (
         <AdaptiveColumns
           first={
             <>
