@@ -27,7 +27,7 @@ paths:
       summary: Report that the process is running
       security: []
       responses:
-        '204':
+        "204":
           description: The process is running.
 
   /readyz:
@@ -37,10 +37,10 @@ paths:
       summary: Report that the database is reachable
       security: []
       responses:
-        '204':
+        "204":
           description: The instance can serve requests.
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/auth/code:
     post:
@@ -57,16 +57,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CodeRequest'
+              $ref: "#/components/schemas/CodeRequest"
       responses:
-        '202':
+        "202":
           description: The mail is queued.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CodeReceipt'
+                $ref: "#/components/schemas/CodeReceipt"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/auth/verify:
     post:
@@ -83,16 +83,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CodeVerification'
+              $ref: "#/components/schemas/CodeVerification"
       responses:
-        '200':
+        "200":
           description: The user is signed in.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AuthSession'
+                $ref: "#/components/schemas/AuthSession"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/auth/sign-out:
     post:
@@ -100,10 +100,10 @@ paths:
       tags: [auth]
       summary: Revoke the request's token
       responses:
-        '204':
+        "204":
           description: The token is revoked. Other devices stay signed in.
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/me:
     get:
@@ -111,14 +111,14 @@ paths:
       tags: [account]
       summary: Get the profile
       responses:
-        '200':
+        "200":
           description: The profile.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/User'
+                $ref: "#/components/schemas/User"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
     patch:
       operationId: updateUser
       tags: [account]
@@ -128,16 +128,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/UserUpdate'
+              $ref: "#/components/schemas/UserUpdate"
       responses:
-        '200':
+        "200":
           description: The updated profile.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/User'
+                $ref: "#/components/schemas/User"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
     delete:
       operationId: deleteAccount
       tags: [account]
@@ -146,25 +146,26 @@ paths:
         Removes every row that holds the account's id or address, revokes its tokens and releases its purchases for
         Restore. A retry after a lost response gets 401. Signing in again creates an account with a new id.
       responses:
-        '204':
+        "204":
           description: The account is deleted.
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/me/export:
     get:
       operationId: exportAccount
       tags: [account]
       summary: Download the account's data
+      description: Fails with `rate_limited` after 30 downloads in an hour.
       responses:
-        '200':
+        "200":
           description: One consistent snapshot of the account.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/AccountExport'
+                $ref: "#/components/schemas/AccountExport"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/compositions:
     get:
@@ -172,14 +173,14 @@ paths:
       tags: [compositions]
       summary: List the compositions that are not deleted, newest updatedAt first
       responses:
-        '200':
+        "200":
           description: The compositions.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CompositionList'
+                $ref: "#/components/schemas/CompositionList"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/compositions/{id}:
     parameters:
@@ -187,7 +188,7 @@ paths:
         in: path
         required: true
         schema:
-          $ref: '#/components/schemas/Uuid'
+          $ref: "#/components/schemas/Uuid"
     put:
       operationId: upsertComposition
       tags: [compositions]
@@ -211,26 +212,26 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CompositionPush'
+              $ref: "#/components/schemas/CompositionPush"
       responses:
-        '200':
+        "200":
           description: The push is acknowledged, whichever version won.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/CompositionPushResult'
+                $ref: "#/components/schemas/CompositionPushResult"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
     delete:
       operationId: deleteComposition
       tags: [compositions]
       summary: Replace the stored version with a tombstone, unconditionally
       description: Deleting a tombstone changes nothing. Fails with `not_found`.
       responses:
-        '204':
+        "204":
           description: The composition is deleted.
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/sync/push:
     post:
@@ -245,16 +246,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PracticePush'
+              $ref: "#/components/schemas/PracticePush"
       responses:
-        '200':
+        "200":
           description: Every record that is not in `rejections` is stored.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PracticePushResult'
+                $ref: "#/components/schemas/PracticePushResult"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/sync/guest-merge:
     post:
@@ -269,16 +270,16 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/GuestMerge'
+              $ref: "#/components/schemas/GuestMerge"
       responses:
-        '200':
+        "200":
           description: Every record that is not in `rejections` is stored.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PracticePushResult'
+                $ref: "#/components/schemas/PracticePushResult"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/sync/changes:
     get:
@@ -307,14 +308,14 @@ paths:
             maximum: 500
             default: 200
       responses:
-        '200':
+        "200":
           description: One page.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/ChangePage'
+                $ref: "#/components/schemas/ChangePage"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/sync/notices:
     get:
@@ -333,7 +334,7 @@ paths:
         as a 401. After any other close, reconnect with backoff.
       security: []
       responses:
-        '101':
+        "101":
           description: The connection is upgraded.
 
   /v1/entitlement:
@@ -346,14 +347,14 @@ paths:
         refunds arrive. The store is asked about a purchase at most every 5 minutes; if it is unreachable, the stored
         state is returned.
       responses:
-        '200':
+        "200":
           description: The entitlement.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Entitlement'
+                $ref: "#/components/schemas/Entitlement"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
   /v1/purchases:
     post:
@@ -363,22 +364,22 @@ paths:
       description: |
         Idempotent, and also used for Restore. A genuine purchase that is expired, refunded or pending gets 200 and
         grants nothing. Fails with `purchase_invalid` (forged, or for another app or product),
-        `purchase_bound_to_other_account` or `store_unavailable` (retry).
+        `purchase_bound_to_other_account`, `rate_limited` or `store_unavailable`.
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PurchaseProof'
+              $ref: "#/components/schemas/PurchaseProof"
       responses:
-        '200':
+        "200":
           description: The entitlement after the purchase.
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/Entitlement'
+                $ref: "#/components/schemas/Entitlement"
         default:
-          $ref: '#/components/responses/Failure'
+          $ref: "#/components/responses/Failure"
 
 components:
   securitySchemes:
@@ -393,7 +394,7 @@ components:
       content:
         application/json:
           schema:
-            $ref: '#/components/schemas/Error'
+            $ref: "#/components/schemas/Error"
 
   schemas:
     Error:
@@ -401,7 +402,7 @@ components:
       required: [code, message]
       properties:
         code:
-          $ref: '#/components/schemas/ErrorCode'
+          $ref: "#/components/schemas/ErrorCode"
         message:
           type: string
           description: Technical English. The app chooses the user's wording from `code` and `field`.
@@ -446,18 +447,33 @@ components:
     Uuid:
       type: string
       format: uuid
-      pattern: '^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$'
+      pattern: "^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$"
       description: A UUID in lower case.
 
     Instant:
       type: string
       format: date-time
       description: RFC 3339, kept to the millisecond. The server writes UTC with exactly three fractional digits.
-      example: '2027-01-09T19:22:43.120Z'
+      example: "2027-01-09T19:22:43.120Z"
 
     DrumVoice:
       type: string
-      enum: [kick, snare, rimshot, crossStick, hhClosed, hhOpen, hhPedal, tom1, tom2, floorTom, crash, ride, rideBell]
+      enum:
+        [
+          kick,
+          snare,
+          rimshot,
+          crossStick,
+          hhClosed,
+          hhOpen,
+          hhPedal,
+          tom1,
+          tom2,
+          floorTom,
+          crash,
+          ride,
+          rideBell,
+        ]
 
     PracticeProfile:
       type: string
@@ -465,7 +481,7 @@ components:
 
     LessonId:
       type: string
-      pattern: '^[A-Za-z0-9][A-Za-z0-9:_-]*$'
+      pattern: "^[A-Za-z0-9][A-Za-z0-9:_-]*$"
       maxLength: 64
       description: A catalog id such as `pulse-01`, or `composition:<uuid>`.
 
@@ -495,7 +511,7 @@ components:
       required: [email]
       properties:
         email:
-          $ref: '#/components/schemas/EmailAddress'
+          $ref: "#/components/schemas/EmailAddress"
 
     CodeReceipt:
       type: object
@@ -512,10 +528,10 @@ components:
       required: [email, code]
       properties:
         email:
-          $ref: '#/components/schemas/EmailAddress'
+          $ref: "#/components/schemas/EmailAddress"
         code:
           type: string
-          pattern: '^[0-9]{6}$'
+          pattern: "^[0-9]{6}$"
 
     AuthSession:
       type: object
@@ -524,26 +540,26 @@ components:
         token:
           type: string
         user:
-          $ref: '#/components/schemas/User'
+          $ref: "#/components/schemas/User"
         entitlement:
-          $ref: '#/components/schemas/Entitlement'
+          $ref: "#/components/schemas/Entitlement"
 
     User:
       type: object
       required: [id, email, createdAt, latencyOffsetMs, defaultProfile]
       properties:
         id:
-          $ref: '#/components/schemas/Uuid'
+          $ref: "#/components/schemas/Uuid"
         email:
-          $ref: '#/components/schemas/EmailAddress'
+          $ref: "#/components/schemas/EmailAddress"
         displayName:
           type: string
         createdAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         latencyOffsetMs:
-          $ref: '#/components/schemas/LatencyOffsetMs'
+          $ref: "#/components/schemas/LatencyOffsetMs"
         defaultProfile:
-          $ref: '#/components/schemas/PracticeProfile'
+          $ref: "#/components/schemas/PracticeProfile"
 
     UserUpdate:
       type: object
@@ -554,33 +570,33 @@ components:
           pattern: '^[^\x00]*$'
           description: An empty string removes the name.
         latencyOffsetMs:
-          $ref: '#/components/schemas/LatencyOffsetMs'
+          $ref: "#/components/schemas/LatencyOffsetMs"
         defaultProfile:
-          $ref: '#/components/schemas/PracticeProfile'
+          $ref: "#/components/schemas/PracticeProfile"
 
     AccountExport:
       type: object
       required: [exportedAt, user, entitlement, sessions, progress, compositions]
       properties:
         exportedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         user:
-          $ref: '#/components/schemas/User'
+          $ref: "#/components/schemas/User"
         entitlement:
-          $ref: '#/components/schemas/Entitlement'
+          $ref: "#/components/schemas/Entitlement"
         sessions:
           type: array
           items:
-            $ref: '#/components/schemas/PracticeSession'
+            $ref: "#/components/schemas/PracticeSession"
         progress:
           type: array
           items:
-            $ref: '#/components/schemas/LessonProgress'
+            $ref: "#/components/schemas/LessonProgress"
         compositions:
           type: array
           description: Includes tombstones.
           items:
-            $ref: '#/components/schemas/Composition'
+            $ref: "#/components/schemas/Composition"
 
     PracticeSession:
       type: object
@@ -599,9 +615,9 @@ components:
         - perDrum
       properties:
         id:
-          $ref: '#/components/schemas/Uuid'
+          $ref: "#/components/schemas/Uuid"
         lessonId:
-          $ref: '#/components/schemas/LessonId'
+          $ref: "#/components/schemas/LessonId"
         lessonTitle:
           type: string
           minLength: 1
@@ -609,7 +625,7 @@ components:
           pattern: '^[^\x00]*$'
           description: The title when the session was played, so that history outlives a deleted composition.
         profile:
-          $ref: '#/components/schemas/PracticeProfile'
+          $ref: "#/components/schemas/PracticeProfile"
         tempoPct:
           type: integer
           minimum: 40
@@ -627,7 +643,7 @@ components:
             minimum: 1
             maximum: 256
         startedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         localDate:
           type: string
           format: date
@@ -637,36 +653,36 @@ components:
           minimum: 0
           maximum: 604800
         accuracy:
-          $ref: '#/components/schemas/Accuracy'
+          $ref: "#/components/schemas/Accuracy"
         counts:
-          $ref: '#/components/schemas/GradeCounts'
+          $ref: "#/components/schemas/GradeCounts"
         perDrum:
           type: array
           maxItems: 13
           items:
-            $ref: '#/components/schemas/DrumTiming'
+            $ref: "#/components/schemas/DrumTiming"
 
     GradeCounts:
       type: object
       required: [perfect, early, late, missed, extra]
       properties:
         perfect:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
         early:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
         late:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
         missed:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
         extra:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
 
     DrumTiming:
       type: object
       required: [voice, meanOffsetMs, spreadMs, hits, misses]
       properties:
         voice:
-          $ref: '#/components/schemas/DrumVoice'
+          $ref: "#/components/schemas/DrumVoice"
         meanOffsetMs:
           type: number
           format: double
@@ -679,9 +695,9 @@ components:
           minimum: 0
           maximum: 1000
         hits:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
         misses:
-          $ref: '#/components/schemas/Count'
+          $ref: "#/components/schemas/Count"
 
     LessonState:
       type: string
@@ -694,57 +710,57 @@ components:
       required: [lessonId, state, bestAccuracy, bestStars, updatedAt]
       properties:
         lessonId:
-          $ref: '#/components/schemas/LessonId'
+          $ref: "#/components/schemas/LessonId"
         state:
-          $ref: '#/components/schemas/LessonState'
+          $ref: "#/components/schemas/LessonState"
         bestAccuracy:
-          $ref: '#/components/schemas/Accuracy'
+          $ref: "#/components/schemas/Accuracy"
         bestStars:
           type: integer
           minimum: 0
           maximum: 3
         updatedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
 
     SessionBatch:
       type: array
       maxItems: 100
       items:
-        $ref: '#/components/schemas/PracticeSession'
+        $ref: "#/components/schemas/PracticeSession"
 
     ProgressBatch:
       type: array
       maxItems: 100
       items:
-        $ref: '#/components/schemas/LessonProgress'
+        $ref: "#/components/schemas/LessonProgress"
 
     PracticePush:
       type: object
       required: [sessions, progress]
       properties:
         sessions:
-          $ref: '#/components/schemas/SessionBatch'
+          $ref: "#/components/schemas/SessionBatch"
         progress:
-          $ref: '#/components/schemas/ProgressBatch'
+          $ref: "#/components/schemas/ProgressBatch"
 
     GuestMerge:
       type: object
       required: [sessions, progress]
       properties:
         sessions:
-          $ref: '#/components/schemas/SessionBatch'
+          $ref: "#/components/schemas/SessionBatch"
         progress:
-          $ref: '#/components/schemas/ProgressBatch'
+          $ref: "#/components/schemas/ProgressBatch"
         settings:
-          $ref: '#/components/schemas/GuestSettings'
+          $ref: "#/components/schemas/GuestSettings"
 
     GuestSettings:
       type: object
       properties:
         latencyOffsetMs:
-          $ref: '#/components/schemas/LatencyOffsetMs'
+          $ref: "#/components/schemas/LatencyOffsetMs"
         defaultProfile:
-          $ref: '#/components/schemas/PracticeProfile'
+          $ref: "#/components/schemas/PracticeProfile"
 
     PracticePushResult:
       type: object
@@ -753,7 +769,7 @@ components:
         rejections:
           type: array
           items:
-            $ref: '#/components/schemas/Rejection'
+            $ref: "#/components/schemas/Rejection"
 
     Rejection:
       type: object
@@ -767,11 +783,11 @@ components:
           type: integer
           description: The record's index in that array of the request.
         error:
-          $ref: '#/components/schemas/Error'
+          $ref: "#/components/schemas/Error"
 
     TimeSignature:
       type: string
-      enum: ['4/4', '3/4', '6/8']
+      enum: ["4/4", "3/4", "6/8"]
       x-enum-varnames: [FourFour, ThreeFour, SixEight]
 
     Resolution:
@@ -791,7 +807,7 @@ components:
       required: [id, name, bpm, timeSig, bars, resolution, cells, createdAt, updatedAt]
       properties:
         id:
-          $ref: '#/components/schemas/Uuid'
+          $ref: "#/components/schemas/Uuid"
         name:
           type: string
           minLength: 1
@@ -802,25 +818,25 @@ components:
           minimum: 40
           maximum: 240
         timeSig:
-          $ref: '#/components/schemas/TimeSignature'
+          $ref: "#/components/schemas/TimeSignature"
         bars:
           type: integer
           minimum: 1
           maximum: 8
         resolution:
-          $ref: '#/components/schemas/Resolution'
+          $ref: "#/components/schemas/Resolution"
         cells:
           type: array
           maxItems: 1664
           description: At most one cell per step and voice. The order is kept. A tombstone is stored without cells.
           items:
-            $ref: '#/components/schemas/Cell'
+            $ref: "#/components/schemas/Cell"
         createdAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         updatedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         deletedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
 
     Cell:
       type: object
@@ -832,7 +848,7 @@ components:
           maximum: 127
           description: Counted from 0 across all bars, and less than bars × steps per bar.
         voice:
-          $ref: '#/components/schemas/DrumVoice'
+          $ref: "#/components/schemas/DrumVoice"
         accent:
           type: boolean
 
@@ -843,7 +859,7 @@ components:
         compositions:
           type: array
           items:
-            $ref: '#/components/schemas/Composition'
+            $ref: "#/components/schemas/Composition"
 
     CompositionPush:
       type: object
@@ -854,11 +870,11 @@ components:
       required: [composition, deviceId]
       properties:
         composition:
-          $ref: '#/components/schemas/Composition'
+          $ref: "#/components/schemas/Composition"
         deviceId:
-          $ref: '#/components/schemas/Uuid'
+          $ref: "#/components/schemas/Uuid"
         baseUpdatedAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
 
     CompositionPushResult:
       type: object
@@ -869,10 +885,10 @@ components:
       properties:
         outcome:
           type: string
-          description: '`stored` when the pushed version is the stored one, and `superseded` when another is.'
+          description: "`stored` when the pushed version is the stored one, and `superseded` when another is."
           enum: [stored, superseded]
         composition:
-          $ref: '#/components/schemas/Composition'
+          $ref: "#/components/schemas/Composition"
         losingVersions:
           type: array
           description: |
@@ -880,30 +896,30 @@ components:
             a conflict. Tombstones and versions with the winner's content are left out. A retry repeats them, so
             deduplicate by `id` and `updatedAt`.
           items:
-            $ref: '#/components/schemas/Composition'
+            $ref: "#/components/schemas/Composition"
 
     ChangePage:
       type: object
-      description: '`user` and `entitlement` are the current values, on every page.'
+      description: "`user` and `entitlement` are the current values, on every page."
       required: [sessions, progress, compositions, user, entitlement, cursor, hasMore]
       properties:
         sessions:
           type: array
           items:
-            $ref: '#/components/schemas/PracticeSession'
+            $ref: "#/components/schemas/PracticeSession"
         progress:
           type: array
           items:
-            $ref: '#/components/schemas/LessonProgress'
+            $ref: "#/components/schemas/LessonProgress"
         compositions:
           type: array
           description: Includes tombstones.
           items:
-            $ref: '#/components/schemas/Composition'
+            $ref: "#/components/schemas/Composition"
         user:
-          $ref: '#/components/schemas/User'
+          $ref: "#/components/schemas/User"
         entitlement:
-          $ref: '#/components/schemas/Entitlement'
+          $ref: "#/components/schemas/Entitlement"
         cursor:
           type: integer
           format: int64
@@ -945,10 +961,10 @@ components:
       required: [store, token]
       properties:
         store:
-          $ref: '#/components/schemas/Store'
+          $ref: "#/components/schemas/Store"
         token:
           type: string
-          pattern: '^[!-~]+$'
+          pattern: "^[!-~]+$"
           maxLength: 16384
           description: StoreKit's `jwsRepresentation`, or Google Play's purchase token.
 
@@ -962,11 +978,11 @@ components:
         pro:
           type: boolean
         expiresAt:
-          $ref: '#/components/schemas/Instant'
+          $ref: "#/components/schemas/Instant"
         source:
-          $ref: '#/components/schemas/Store'
+          $ref: "#/components/schemas/Store"
         productId:
-          $ref: '#/components/schemas/ProductId'
+          $ref: "#/components/schemas/ProductId"
         sandbox:
           type: boolean
           description: True for a purchase made in the store's test environment.

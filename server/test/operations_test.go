@@ -52,6 +52,17 @@ func TestUnknownRouteHasAnErrorBody(t *testing.T) {
 	response{Response: actual, t: t}.requireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
+func TestLargeResponseIsCompressed(t *testing.T) {
+	phone := startServer(t).signInNewUser()
+	phone.pushPractice(sample.NewPracticePush(10))
+	phone.client.Header = http.Header{"Accept-Encoding": {"gzip"}}
+
+	actual, err := phone.client.SendRequest(t.Context(), http.MethodGet, "/v1/me/export", nil)
+
+	require.NoError(t, err)
+	assert.Equal(t, "gzip", actual.Header.Get("Content-Encoding"))
+}
+
 func TestShutdownCompletesARunningRequest(t *testing.T) {
 	server := startServer(t)
 	phone := server.signInNewUser()

@@ -87,24 +87,30 @@ func (c Client) CallRoute(ctx context.Context, method, path string, body, result
 
 // RequestCode requests a sign-in code and returns it from the dev server's mailbox.
 func (c Client) RequestCode(ctx context.Context, email string) (string, error) {
-	ctx, cancel := context.WithTimeout(ctx, mailTimeout)
-	defer cancel()
-	mailPath := "/dev/mail?to=" + url.QueryEscape(email)
-	var messages []mailbox.Message
-	if err := c.CallRoute(ctx, http.MethodGet, mailPath, nil, &messages); err != nil {
+	previousMessages, err := c.listMail(ctx, email)
+	if err != nil {
 		return "", err
 	}
-	previousCount := len(messages)
 	if err := c.CallRoute(ctx, http.MethodPost, "/v1/auth/code", api.CodeRequest{Email: email}, nil); err != nil {
 		return "", err
 	}
-	for len(messages) == previousCount {
-		time.Sleep(mailPollInterval)
-		if err := c.CallRoute(ctx, http.MethodGet, mailPath, nil, &messages); err != nil {
+	return c.WaitForCode(ctx, email, len(previousMessages))
+}
+
+// WaitForCode returns the code in the message at messageIndex of the mail for email, as soon as it has arrived.
+func (c Client) WaitForCode(ctx context.Context, email string, messageIndex int) (string, error) {
+	ctx, cancel := context.WithTimeout(ctx, mailTimeout)
+	defer cancel()
+	for {
+		messages, err := c.listMail(ctx, email)
+		if err != nil {
 			return "", err
 		}
+		if messageIndex < len(messages) {
+			return messages[messageIndex].Code, nil
+		}
+		time.Sleep(mailPollInterval)
 	}
-	return messages[previousCount].Code, nil
 }
 
 // SignIn returns a copy of the client with a token for email.
@@ -117,4 +123,10 @@ func (c Client) SignIn(ctx context.Context, email string) (Client, error) {
 	err = c.CallRoute(ctx, http.MethodPost, "/v1/auth/verify", api.CodeVerification{Email: email, Code: code}, &session)
 	c.Token = session.Token
 	return c, err
+}
+
+func (c Client) listMail(ctx context.Context, email string) ([]mailbox.Message, error) {
+	var messages []mailbox.Message
+	err := c.CallRoute(ctx, http.MethodGet, "/dev/mail?to="+url.QueryEscape(email), nil, &messages)
+	return messages, err
 }

@@ -59,7 +59,8 @@ func bindPurchase(ctx context.Context, tx pgx.Tx, userID uuid.UUID, purchase Pur
 	return nil
 }
 
-// updatePurchase writes the state read at checkedAt, unless a later check is stored: a slow answer cannot undo a refund.
+// updatePurchase writes the state read at checkedAt, unless a later check is stored,
+// so that a slow answer cannot undo a refund.
 func updatePurchase(ctx context.Context, tx pgx.Tx, userID uuid.UUID, purchase Purchase, checkedAt time.Time) error {
 	_, err := tx.Exec(ctx, `
 		UPDATE purchases SET

@@ -58,7 +58,7 @@ func resolvePush(push api.CompositionPush, stored *version, previous *receipt) r
 	}
 }
 
-// descendsFrom reports whether the pushing device had stored when it made its edit: it wrote it or based the edit on it.
+// descendsFrom reports whether the pushing device wrote the stored version or based its edit on it.
 func descendsFrom(push api.CompositionPush, stored version) bool {
 	return stored.isFromDevice(push.DeviceID) || isSameInstant(push.BaseUpdatedAt, &stored.UpdatedAt)
 }

@@ -8,6 +8,7 @@ import (
 	"net/netip"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
 
 	"stickwise/server/internal/account"
 	"stickwise/server/internal/api"
@@ -48,11 +49,13 @@ func NewHandler(dependencies Dependencies) http.Handler {
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		h.writeError(w, r, api.NewError(api.ErrorCodeNotFound, "no route has this method and path"))
 	})
-	return h.logRequests(api.HandlerWithOptions(h, api.StdHTTPServerOptions{
+	routes := api.HandlerWithOptions(h, api.StdHTTPServerOptions{
 		BaseRouter:       mux,
 		Middlewares:      []api.MiddlewareFunc{h.newAuthenticator(), limitRequest}, // The last one runs first.
 		ErrorHandlerFunc: h.writeParameterError,
-	}))
+	})
+	// Uncompressed, a long history does not download within the app's timeout on a mobile network.
+	return h.logRequests(gzhttp.GzipHandler(routes))
 }
 
 func (h *handler) writeParameterError(w http.ResponseWriter, r *http.Request, err error) {
