@@ -48,12 +48,16 @@ export function listExactHits(pattern: Pattern, tempoPct = 100): (SimulatedHit &
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 
-/** An output whose `getSounds` returns what was scheduled and not cancelled. */
+export function listSnareHits(...timesMs: number[]): SimulatedHit[] {
+  return timesMs.map((timeMs) => ({ voice: "snare", timeMs }));
+}
+
+/** An output whose `getSounds` returns what would be heard: an overdue sound plays late. */
 export function createRecordingAudio(clock: Clock) {
   let sounds: ScheduledSound[] = [];
   const output: AudioOutput = {
     scheduleSound(sound) {
-      sounds.push(sound);
+      sounds.push({ ...sound, timeMs: Math.max(sound.timeMs, clock.getTimeMs()) });
     },
     cancelScheduledSounds() {
       sounds = sounds.filter((sound) => sound.timeMs <= clock.getTimeMs());

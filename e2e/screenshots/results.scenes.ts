@@ -5,7 +5,8 @@ import type { Lesson } from "@/domain/lesson/types";
 import type { RunResult } from "@/domain/run/result";
 import { playPattern, playPerformance } from "@test/simulatedRun";
 
-import { getButton, launchAsGuest, openScreen } from "../support/app";
+import { getButton, grantPro, launchAsGuest, openScreen } from "../support/app";
+import { addSampleHistory } from "../support/history";
 import { connectKit } from "../support/kit";
 import { openPlayer, playOnKit } from "../support/player";
 import { scene } from "./scene";
@@ -32,6 +33,15 @@ scene("a passed run", async ({ page, capture }) => {
 
   await getButton(page, "Hear my take").scrollIntoViewIfNeeded();
   await capture("results-review");
+});
+
+scene("a finished course", async ({ page, capture }) => {
+  await launchAsGuest(page);
+  await grantPro(page);
+  await addSampleHistory(page, { passedLessonCount: 12 });
+  const lesson = getLesson("pulse-12");
+  await openResults(page, lesson, playPerformance(lesson, { jitterMs: 14 }));
+  await capture("results-course-finished");
 });
 
 scene("runs that did not pass", async ({ page, capture }) => {

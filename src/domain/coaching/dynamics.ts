@@ -3,9 +3,9 @@ import type { Note, Pattern } from "../lesson/types";
 import { listVoices } from "../lesson/voices";
 import type { PlayedBar } from "../run/result";
 
-/** The velocity ratios at which a listener hears the contrast clearly. */
+/** The velocity ratios from which a contrast is reported as distinct. */
 export const DISTINCT_ACCENT_RATIO = 1.25;
-export const DISTINCT_GHOST_RATIO = 0.5;
+export const DISTINCT_GHOST_RATIO = 0.6;
 
 export type DynamicContrast = {
   /** Mean velocity of the marked notes, divided by that of the player's unmarked notes. */

@@ -35,10 +35,8 @@ export function createTake(pattern: Pattern, playedBars: readonly PlayedBar[]): 
 /** The click-only bars before a take, in which an early first hit falls. */
 export const TAKE_COUNT_IN_BARS = 1;
 
-export type TakeSection = {
-  /** The index of the section's first bar in `playedBars`. */
-  startIndex: number;
-  /** Exclusive. */
+type TakeSection = {
+  /** The index in `playedBars` at which the next section starts. */
   endIndex: number;
   /** The recorded hits as notes at the played tempo, after `TAKE_COUNT_IN_BARS`. */
   pattern: PlaybackPattern;
@@ -66,5 +64,5 @@ export function getTakeSection(
     }),
   );
   const pattern = { bpm: getPlayedBpm(bpm, tempoPct), timeSig, bars, notes };
-  return { startIndex, endIndex, pattern };
+  return { endIndex, pattern };
 }

@@ -37,8 +37,8 @@ function explainFault(lesson: Lesson, result: RunResult, fault: Fault): Explanat
   switch (fault.kind) {
     case "uncalibratedLatency":
       return {
-        title: `Every hit lands about ${formatOffset(fault.delayMs)}`,
-        advice: `A delay this even usually comes from your headphones or speaker, not from how you play the ${drum}. Calibrate once and it is taken out.`,
+        title: `Your hits arrive ${formatOffset(fault.delayMs)}`,
+        advice: `Your ${drum} may be fine: a steady delay usually comes from headphones or a speaker. Calibrate once to take it out.`,
       };
     case "lowBarAccuracy":
       return {

@@ -7,10 +7,12 @@ import { formatAccuracy } from "@/domain/grading/labels";
 import { countGrades, getAccuracy } from "@/domain/grading/score";
 import type { Lesson } from "@/domain/lesson/types";
 import type { PlayedBar, RunResult } from "@/domain/run/result";
+import { useWindowLayout } from "@/theme";
 
 import { useTakePlayback } from "../hooks/useTakePlayback";
 
-const STAFF_HEIGHT = 176;
+const PHONE_STAFF_HEIGHT = 176;
+const TABLET_STAFF_HEIGHT = 210;
 
 function formatBarScore(playedBar: PlayedBar): string {
   const counts = countGrades([playedBar]);
@@ -32,6 +34,7 @@ type BarReviewCardProps = {
 
 export function BarReviewCard({ lesson, result, selectedIndex, onSelect }: BarReviewCardProps) {
   const { playedBars } = result;
+  const { isTablet } = useWindowLayout();
   const { width, onLayout } = useMeasuredSize();
   const { isPlaying, hasAudioFailed, playTake, stopTake } = useTakePlayback(
     lesson,
@@ -60,7 +63,7 @@ export function BarReviewCard({ lesson, result, selectedIndex, onSelect }: BarRe
           grades={{ notes, extras }}
           tempoPct={tempoPct}
           width={width}
-          height={STAFF_HEIGHT}
+          height={isTablet ? TABLET_STAFF_HEIGHT : PHONE_STAFF_HEIGHT}
           hasCounting
           hasTimingStrip
         />

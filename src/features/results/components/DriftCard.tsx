@@ -1,63 +1,22 @@
 import { memo } from "react";
 import { View } from "react-native";
-import Svg, { Line, Path, Rect } from "react-native-svg";
 
 import { Card, Column, Icon, Row, Text, useMeasuredSize } from "@/components/ui";
 import type { TimeSignature } from "@/domain/lesson/meter";
 import type { RunResult } from "@/domain/run/result";
-import { applyOpacity, createStylesHook, radii, spacing, useTheme } from "@/theme";
+import { applyOpacity, createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
 
-import {
-  type DriftLayout,
-  layOutDrift,
-  MARK_RADIUS,
-  PLOT_HEIGHT,
-  type Point,
-} from "../driftLayout";
+import { layoutDrift } from "../driftLayout";
+import { DriftPlot } from "./DriftPlot";
 
+const PHONE_PLOT_HEIGHT = 104;
+const TABLET_PLOT_HEIGHT = 150;
 const MIN_BAR_LABEL_WIDTH = 22;
 
-function createCirclesPath(points: readonly Point[]): string {
-  const arc = `a${MARK_RADIUS} ${MARK_RADIUS} 0 1 0`;
-  const circle = `${arc} ${2 * MARK_RADIUS} 0${arc} ${-2 * MARK_RADIUS} 0`;
-  return points
-    .map(({ x, y }) => `M${(x - MARK_RADIUS).toFixed(1)} ${y.toFixed(1)}${circle}`)
-    .join("");
-}
-
-function createPlusesPath(points: readonly Point[]): string {
-  const plus = `h${2 * MARK_RADIUS}m${-MARK_RADIUS} ${-MARK_RADIUS}v${2 * MARK_RADIUS}`;
-  return points
-    .map(({ x, y }) => `M${(x - MARK_RADIUS).toFixed(1)} ${y.toFixed(1)}${plus}`)
-    .join("");
-}
-
-function DriftPlot({ layout, width }: { layout: DriftLayout; width: number }) {
-  const { colors } = useTheme();
-  const { height, perfectBandHeight, pointsByGrade } = layout;
-  const centerY = PLOT_HEIGHT / 2;
-  return (
-    <Svg width={width} height={height}>
-      <Rect
-        y={centerY - perfectBandHeight / 2}
-        width={width}
-        height={perfectBandHeight}
-        fill={applyOpacity(colors.perfect, 0.12)}
-      />
-      <Line x2={width} y1={centerY} y2={centerY} stroke={applyOpacity(colors.perfect, 0.3)} />
-      {(["perfect", "early", "late"] as const).map((grade) => (
-        <Path key={grade} d={createCirclesPath(pointsByGrade[grade])} fill={colors[grade]} />
-      ))}
-      <Path
-        d={createCirclesPath(pointsByGrade.missed)}
-        fill="none"
-        stroke={colors.missed}
-        strokeWidth={1.2}
-      />
-      <Path d={createPlusesPath(pointsByGrade.extra)} stroke={colors.extra} strokeWidth={1.5} />
-    </Svg>
-  );
-}
+const LEGEND = {
+  missed: { icon: "ellipse-outline", label: "Missed note" },
+  extra: { icon: "add", label: "Extra hit" },
+} as const;
 
 type DriftCardProps = { result: RunResult; timeSig: TimeSignature; worstBar: number };
 
@@ -65,8 +24,9 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
   const styles = useStyles();
   const { width, onLayout } = useMeasuredSize();
   const { counts, playedBars, options } = result;
-  const layout = layOutDrift(playedBars, { timeSig, profile: options.profile, width });
-  const { bars, barWidth } = layout;
+  const plotHeight = useWindowLayout().isTablet ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT;
+  const layout = layoutDrift(playedBars, { timeSig, profile: options.profile, width, plotHeight });
+  const { bars, barWidth, unmatchedGrades } = layout;
   const hasSeveralBars = bars.length > 1;
   const barLabelInterval = Math.ceil(MIN_BAR_LABEL_WIDTH / barWidth);
   const summary = `Timing through the run: ${counts.early} early and ${counts.late} late.`;
@@ -83,7 +43,7 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
       }
     >
       <Row accessible role="img" aria-label={summary} align="flex-start" gap="sm">
-        <Column justify="space-between" style={styles.axis}>
+        <Column justify="space-between" style={{ height: plotHeight }}>
           <Text variant="caption" color="muted">
             Early
           </Text>
@@ -100,7 +60,9 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
               ]}
             />
           )}
-          <DriftPlot layout={layout} width={width} />
+          <View>
+            <DriftPlot layout={layout} />
+          </View>
           <Row style={styles.barLabels}>
             {bars.map((bar) => (
               <Row key={bar} flex={1} justify="center">
@@ -120,24 +82,16 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
           </Row>
         </Column>
       </Row>
-      {counts.missed + counts.extra > 0 && (
+      {unmatchedGrades.length > 0 && (
         <Row gap="lg" justify="center" aria-hidden>
-          {counts.missed > 0 && (
-            <Row gap="xs">
-              <Icon name="ellipse-outline" size={10} color="missed" />
+          {unmatchedGrades.map((grade) => (
+            <Row key={grade} gap="xs">
+              <Icon name={LEGEND[grade].icon} size={12} color={grade} />
               <Text variant="caption" color="muted">
-                Missed note
+                {LEGEND[grade].label}
               </Text>
             </Row>
-          )}
-          {counts.extra > 0 && (
-            <Row gap="xs">
-              <Icon name="add" size={14} color="extra" />
-              <Text variant="caption" color="muted">
-                Extra hit
-              </Text>
-            </Row>
-          )}
+          ))}
         </Row>
       )}
     </Card>
@@ -145,7 +99,6 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
 });
 
 const useStyles = createStylesHook((colors) => ({
-  axis: { height: PLOT_HEIGHT },
   worstBar: {
     position: "absolute",
     top: 0,

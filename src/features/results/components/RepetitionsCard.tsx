@@ -68,6 +68,8 @@ export function RepetitionsCard({
         horizontal
         role="radiogroup"
         aria-label="Repetition to review"
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
         data={repetitions}
         keyExtractor={({ repetitionNumber }) => String(repetitionNumber)}
         renderItem={({ item }) => renderRepetition(item)}
@@ -77,10 +79,12 @@ export function RepetitionsCard({
 }
 
 const useStyles = createStylesHook((colors) => ({
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.md },
   repetition: {
     alignItems: "center",
     gap: spacing.xs,
-    minWidth: sizes.touchTarget + spacing.xs,
+    minWidth: sizes.largeControl,
     padding: spacing.xs,
     borderRadius: radii.md,
   },

@@ -62,13 +62,13 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
         hasFault={tip.kind !== "noFault"}
         onAction={() => navigation.runTipAction(tipAction)}
       />
-      <InputNotices result={result} onOpenKit={navigation.openKitConnect} />
       {hasHits && (
         <Card title="Timing by drum">
           <DrumTimingChart timings={result.perDrum} />
         </Card>
       )}
       <DynamicsCard dynamics={dynamics} />
+      <InputNotices result={result} onOpenKit={navigation.openKitConnect} />
     </>
   );
   const review = (
