@@ -80,6 +80,11 @@ export function getNextVoice({ check, mapping }: DrumCheckState): DrumVoice | nu
 export function applyStroke(state: DrumCheckState, stroke: Stroke): DrumCheckState {
   const { check, mapping } = state;
   const playedVoice = mapNote(mapping, stroke.note, stroke.pedalValue);
+  // Playing the next drum moves on, so that the user need not put the sticks down.
+  const isVoiceChecked = check.checkedVoices.includes(check.voice);
+  if (isVoiceChecked && playedVoice !== null && playedVoice === getNextVoice(state)) {
+    return applyStroke({ check: selectVoice(check, playedVoice), mapping }, stroke);
+  }
   // Closing the hi-hat for a stroke sends the pedal's own note.
   const isIncidentalPedal = playedVoice === "hhPedal" && isHiHatStroke(check.voice);
   if (isIncidentalPedal) return state;
@@ -100,10 +105,7 @@ export function applyStroke(state: DrumCheckState, stroke: Stroke): DrumCheckSta
       "matched",
     );
   }
-  // Playing the next drum moves on, so that the sticks stay in the hands.
-  if (check.checkedVoices.includes(check.voice) && playedVoice === getNextVoice(state)) {
-    return applyStroke({ check: selectVoice(check, playedVoice), mapping }, stroke);
-  }
+
   const conflict: HeardStroke = { ...stroke, outcome: "conflict", currentVoice: playedVoice };
   return { check: { ...check, heard: conflict }, mapping };
 }

@@ -69,7 +69,7 @@ test("a failed connection can be retried", async () => {
   await controlKit((kit) => kit.plugIn());
   await controlKit((kit) => kit.setConnectionFailing(true));
   await pressButton(/TD-17/);
-  await screen.findByText("Couldn’t connect");
+  await screen.findByText("Couldn’t connect to TD-17");
 
   await controlKit((kit) => kit.setConnectionFailing(false));
   await pressButton("Try again");

@@ -92,7 +92,7 @@ describe("the editor", () => {
     const { getProfiles } = await openSavedKits();
     await pressButton("Edit TD-17");
 
-    await pressButton(/^Layout/);
+    await pressButton(/Layout/);
     await pressButton(/^Yamaha/);
 
     expect(getProfiles()).toMatchObject([{ presetId: "yamaha", noteMap: { 52: "ride" } }]);

@@ -19,7 +19,7 @@ import { getRouteId } from "@/services/audioRoute/audioRoute";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { saveCalibration } from "@/store/kitSlice";
 import { selectSettings, updateSettings } from "@/store/settingsSlice";
-import { spacing } from "@/theme";
+import { spacing, ThemeProvider } from "@/theme";
 
 import { type ActiveInput, useActiveInput } from "../hooks/useActiveInput";
 import { useCalibration } from "../hooks/useCalibration";
@@ -91,7 +91,11 @@ function InputCalibration({
             {LISTENING_TEXT.message}
           </Text>
         </Card>
-        <Pads voices={["snare"]} onHit={calibration.addHit} style={styles.pad} />
+        <ThemeProvider scheme="dark">
+          <Card style={styles.padCard}>
+            <Pads voices={["snare"]} onHit={calibration.addHit} />
+          </Card>
+        </ThemeProvider>
       </SetupFrame>
     );
   }
@@ -136,4 +140,6 @@ function InputCalibration({
   );
 }
 
-const styles = StyleSheet.create({ pad: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  padCard: { flex: 1, marginBottom: spacing.md, padding: spacing.md },
+});

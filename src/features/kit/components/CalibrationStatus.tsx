@@ -36,7 +36,7 @@ export function CalibrationStatus({ phase, hitCount, input }: CalibrationStatusP
       return (
         <PromptCard
           title="Measure your sound delay"
-          message={`Hit ${input.kind === "kit" ? "your snare" : "the pad"} with ${CALIBRATION_HIT_COUNT} clicks, so that slow headphones or speakers never count against you.`}
+          message={`Hit ${input.kind === "kit" ? "your snare" : "the pad"} with ${CALIBRATION_HIT_COUNT} clicks, so that slow headphones never count against you.`}
           illustration={
             <CalibrationDial hitCount={0} color="primary">
               <Icon name="ear-outline" size={52} color="primary" />

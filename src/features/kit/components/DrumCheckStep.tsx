@@ -4,8 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, Card, Column, Row, Sheet, Text } from "@/components/ui";
 import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
-import { CHECK_ORDER, getNextVoice, selectVoice } from "@/domain/midi/drumCheck";
+import {
+  CHECK_ORDER,
+  type DrumCheckState,
+  getNextVoice,
+  selectVoice,
+} from "@/domain/midi/drumCheck";
 import { addSubstitute, isVoicePlayable } from "@/domain/midi/mapping";
+import { PRESETS } from "@/domain/midi/presets";
 import type { KitIdentity } from "@/domain/midi/types";
 import { spacing, useWindowLayout } from "@/theme";
 
@@ -101,12 +107,12 @@ export function DrumCheckStep({ kit, onDone }: { kit: KitIdentity; onDone: () =>
           </>
         )}
       </Card>
-      <Column align="center">
-        <Text variant="bodySmall" color="muted" align="center">
-          Tap any drum in the picture to redo it.
+      <Row justify="center" isWrapping style={styles.hints}>
+        <Text variant="bodySmall" color="muted" align="center" style={styles.hint}>
+          {getHint(state)}
         </Text>
         <Button label="Skip ahead" variant="text" trailingIcon="arrow-forward" onPress={onDone} />
-      </Column>
+      </Row>
       {missingVoice && (
         <Sheet isVisible title="What will you play instead?" onClose={() => setMissingVoice(null)}>
           <Text color="muted">
@@ -121,6 +127,18 @@ export function DrumCheckStep({ kit, onDone }: { kit: KitIdentity; onDone: () =>
       )}
     </SetupFrame>
   );
+}
+
+function getHint(state: DrumCheckState): string {
+  const { check, mapping } = state;
+  const nextVoice = getNextVoice(state);
+  if (nextVoice && check.checkedVoices.includes(check.voice)) {
+    return `${DRUM_PROMPTS[nextVoice].title} to move on, or tap any drum in the picture to redo it.`;
+  }
+  if (check.checkedVoices.length === 0 && mapping.presetId !== "generalMidi") {
+    return `Stickwise knows the ${PRESETS[mapping.presetId].label} layout, so this check is optional.`;
+  }
+  return "Tap any drum in the picture to redo it.";
 }
 
 function DrumPrompt({ voice }: { voice: DrumVoice }) {
@@ -149,5 +167,7 @@ function DrumPrompt({ voice }: { voice: DrumVoice }) {
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.md },
   tabletCard: { padding: spacing.xxl, gap: spacing.xl },
+  hints: { columnGap: spacing.lg, paddingHorizontal: spacing.lg },
+  hint: { flexShrink: 1 },
   wideDrawing: { flex: 1.1 },
 });

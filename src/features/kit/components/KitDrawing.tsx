@@ -12,7 +12,7 @@ import type { DrumVoice } from "@/domain/lesson/voices";
 import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settingsSlice";
-import { applyOpacity, createStylesHook, motion, radii, useTheme } from "@/theme";
+import { applyOpacity, createStylesHook, motion, radii, useTheme, useWindowLayout } from "@/theme";
 
 import { DRAWING_SIZE, KIT_PIECES, type KitPiece } from "../kitPieces";
 import { KitPieceShape } from "./KitPieceShape";
@@ -22,17 +22,18 @@ type KitDrawingProps = {
   highlightedVoice?: DrumVoice;
   /** A piece whose main voice is listed gets a tick. */
   checkedVoices?: readonly DrumVoice[];
-  /** Makes each piece a labelled button that lights up when it is hit on the connected kit. */
+  /** Makes each piece a labelled button. Without it the drawing is decorative. */
   onSelectPiece?: (piece: KitPiece) => void;
 };
 
-/** A kit from above, as wide as its parent. Without `onSelectPiece` it is decorative. */
+/** A kit from above, as wide as its parent. A piece lights up when it is hit on the connected kit. */
 export function KitDrawing({
   highlightedVoice,
   checkedVoices = [],
   onSelectPiece,
 }: KitDrawingProps) {
   const styles = useStyles();
+  const { isTablet } = useWindowLayout();
   const { isLeftHanded } = useAppSelector(selectSettings);
   return (
     <View style={styles.drawing} aria-hidden={!onSelectPiece}>
@@ -44,6 +45,7 @@ export function KitDrawing({
             <View key={piece.label} style={frame}>
               {isHighlighted && <HighlightRing color="perfect" />}
               <KitPieceShape kind={piece.kind} hasLabel={false} />
+              <HitFlash voices={piece.voices} />
             </View>
           );
         }
@@ -59,7 +61,12 @@ export function KitDrawing({
             {isHighlighted && <HighlightRing color="primary" />}
             <KitPieceShape kind={piece.kind} hasLabel />
             <HitFlash voices={piece.voices} />
-            <Text variant="caption" weight="semibold" color="onBrass" allowFontScaling={false}>
+            <Text
+              variant={isTablet ? "rowTitle" : "caption"}
+              weight="semibold"
+              color="onBrass"
+              allowFontScaling={false}
+            >
               {piece.label}
             </Text>
             {isChecked && (
@@ -121,8 +128,10 @@ const useStyles = createStylesHook((colors) => ({
   flash: { borderRadius: radii.full, backgroundColor: colors.perfect },
   tick: {
     position: "absolute",
-    top: -2,
-    right: -2,
+    top: "8%",
+    right: "8%",
+    marginTop: -11,
+    marginRight: -11,
     width: 22,
     height: 22,
     alignItems: "center",

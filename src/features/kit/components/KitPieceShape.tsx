@@ -13,7 +13,8 @@ type KitPieceShapeProps = { kind: KitPiece["kind"]; hasLabel: boolean };
 
 /** Fills its parent. Heads are white and cymbals brass in both color schemes. */
 export const KitPieceShape = memo(function KitPieceShape({ kind, hasLabel }: KitPieceShapeProps) {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const rimColor = scheme === "dark" ? colors.muted : colors.borderStrong;
   return (
     <Svg
       viewBox="-50 -50 100 100"
@@ -45,10 +46,10 @@ export const KitPieceShape = memo(function KitPieceShape({ kind, hasLabel }: Kit
               cx={46 * Math.cos(angle)}
               cy={46 * Math.sin(angle)}
               r={4}
-              fill={colors.borderStrong}
+              fill={rimColor}
             />
           ))}
-          <Circle r={44.5} fill={colors.onHero} stroke={colors.borderStrong} strokeWidth={4} />
+          <Circle r={44.5} fill={colors.onHero} stroke={rimColor} strokeWidth={4} />
           <Circle r={37} fill={colors.onHeroMuted} fillOpacity={0.4} />
         </>
       )}

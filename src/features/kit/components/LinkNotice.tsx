@@ -27,7 +27,8 @@ export function LinkNotice() {
   return (
     <Notice
       tone="danger"
-      {...FAILURE_TEXT[link.failure]}
+      title={`Couldn’t connect to ${link.source.name}`}
+      message={FAILURE_TEXT[link.failure].message}
       action={{ label: "Try again", onPress: kit.reconnect }}
     />
   );

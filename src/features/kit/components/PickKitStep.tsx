@@ -1,7 +1,7 @@
 import { useEffect } from "react";
-import { Linking, View } from "react-native";
+import { Linking } from "react-native";
 
-import { AdaptiveColumns, Button, ListItem, ListSection, Notice } from "@/components/ui";
+import { AdaptiveColumns, ListItem, ListSection, Notice } from "@/components/ui";
 import { formatCount } from "@/domain/text/formatCount";
 import { useStackNavigation } from "@/routes";
 import type { KitConnectionState } from "@/services/midi/kitConnection";
@@ -9,14 +9,12 @@ import type { KitSource } from "@/services/midi/sourceDiscovery";
 import { useServices } from "@/services/ServicesContext";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { choosePads, disconnectKit, selectKitProfiles } from "@/store/kitSlice";
-import { useWindowLayout } from "@/theme";
 
 import { useKitState } from "../hooks/useKitState";
 import { FAILURE_TEXT } from "../kitText";
 import { ConnectionHelp } from "./ConnectionHelp";
-import { KitDrawing } from "./KitDrawing";
+import { ConnectionPrompt } from "./ConnectionPrompt";
 import { LinkNotice } from "./LinkNotice";
-import { PromptCard } from "./PromptCard";
 import { SaveFailureNotice } from "./SaveFailureNotice";
 import { SetupFrame } from "./SetupFrame";
 import { SourceList } from "./SourceList";
@@ -33,7 +31,6 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
   const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
   const { kit } = useServices();
-  const { isTablet } = useWindowLayout();
   const state = useKitState();
   const { link, isScanning, scanFailure } = state;
   const sources = listShownSources(state);
@@ -58,7 +55,7 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
     navigation.goBack();
   }
 
-  const sourcePanel = (
+  const statusPanel = (
     <>
       <SaveFailureNotice />
       <LinkNotice />
@@ -69,30 +66,17 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
           action={scanFailure === "permissionDenied" ? SETTINGS_ACTION : undefined}
         />
       )}
-      {sources.length > 0 ? (
-        <SourceList sources={sources} link={link} onPick={pickSource} />
-      ) : (
-        <PromptCard
-          illustration={
-            <View style={{ width: isTablet ? "85%" : 190 }}>
-              <KitDrawing />
-            </View>
-          }
-          title={isScanning ? "Looking for your kit…" : "No kit found — use on-screen pads"}
-          message={
-            isScanning
-              ? "Keep it switched on and close by."
-              : "Or plug your kit in and it appears here. For a Bluetooth kit, tap Scan."
-          }
-        >
-          <Button
-            label="Use on-screen pads"
-            variant="secondary"
-            icon="grid-outline"
-            onPress={switchToPads}
-          />
-        </PromptCard>
-      )}
+      <ConnectionPrompt
+        link={link}
+        hasSources={sources.length > 0}
+        isScanning={isScanning}
+        onUsePads={switchToPads}
+      />
+    </>
+  );
+  const optionPanel = (
+    <>
+      {sources.length > 0 && <SourceList sources={sources} link={link} onPick={pickSource} />}
       {(sources.length > 0 || savedKitCount > 0) && (
         <ListSection>
           {sources.length > 0 && (
@@ -113,6 +97,7 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
           )}
         </ListSection>
       )}
+      {link.status !== "connected" && <ConnectionHelp />}
     </>
   );
 
@@ -133,7 +118,7 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
           : [{ ...scanAction, icon: "bluetooth" }]
       }
     >
-      <AdaptiveColumns first={sourcePanel} second={<ConnectionHelp />} />
+      <AdaptiveColumns first={statusPanel} second={optionPanel} />
     </SetupFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Header, Row, Screen } from "@/components/ui";
+import { Button, Column, Header, Row, Screen } from "@/components/ui";
 import { useStackNavigation } from "@/routes";
 import { sizes, useWindowLayout } from "@/theme";
 
@@ -47,12 +47,15 @@ export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: 
       isScrollable={isScrollable}
     >
       {stepIndex !== null && !isShort && <SetupSteps currentIndex={stepIndex} />}
-      {children}
+      <Column gap="md" justify={isTablet ? "center" : "flex-start"} style={styles.content}>
+        {children}
+      </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   footerActions: { width: "100%", maxWidth: sizes.readingWidth, alignSelf: "center" },
   footerAction: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
 });

@@ -33,7 +33,7 @@ export function StrokeFeedback({ state, onChange }: StrokeFeedbackProps) {
         <Text variant="label" align="center">
           Note {heard.note} is already {currentLabel}
         </Text>
-        <Row gap="sm" isWrapping>
+        <Row style={styles.choices}>
           <Button
             label={`Keep as ${currentLabel}`}
             variant="text"
@@ -80,5 +80,6 @@ export function StrokeFeedback({ state, onChange }: StrokeFeedbackProps) {
 const useStyles = createStylesHook((colors) => ({
   status: { minHeight: sizes.touchTarget, columnGap: spacing.md },
   conflict: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.brassTint },
+  choices: { flexWrap: "wrap-reverse", columnGap: spacing.md },
   choice: { flexGrow: 1 },
 }));
