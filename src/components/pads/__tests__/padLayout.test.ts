@@ -41,8 +41,8 @@ test("a wide, low area has one row", () => {
   expect(frames.map((frame) => frame.top)).toEqual(Array(8).fill(0));
 });
 
-test("up to 13 pads are at least 44 points on each side on a small phone", () => {
-  fc.assert(
+test("up to 13 pads are at least 44 points on each side on a small phone", async () => {
+  await fc.assert(
     fc.property(voiceSubsets, (voices) =>
       layoutPads(voices, SMALL_PHONE, false).every(
         ({ width, height }) => Math.min(width, height) >= 44,
@@ -52,8 +52,8 @@ test("up to 13 pads are at least 44 points on each side on a small phone", () =>
   );
 });
 
-test("every point of the area belongs to a pad", () => {
-  fc.assert(
+test("every point of the area belongs to a pad", async () => {
+  await fc.assert(
     fc.property(
       voiceSubsets,
       fc.nat(SMALL_PHONE.width - 1),

@@ -1,10 +1,6 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
-import {
-  GestureDetector,
-  type PanGestureActiveEvent,
-  usePanGesture,
-} from "react-native-gesture-handler";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import { Column, Row, Text, Touchable, useMeasuredSize } from "@/components/ui";
 import { createBarRange, formatBarRange, isBarInRange } from "@/domain/lesson/barRange";
@@ -22,6 +18,7 @@ export function LoopStrip({ player }: { player: Player }) {
   const styles = useStyles();
   const { width, onLayout } = useMeasuredSize();
   const [draggedLoop, setDraggedLoop] = useState<BarRange>();
+  const dragRef = useRef({ startBar: 1, hasActivated: false });
   const shownLoop = draggedLoop ?? loop;
   const rowCount = width === 0 ? 1 : Math.ceil(barCount / Math.floor(width / sizes.touchTarget));
   const columnCount = Math.ceil(barCount / rowCount);
@@ -34,19 +31,30 @@ export function LoopStrip({ player }: { player: Player }) {
     );
   }
 
-  function getDraggedLoop({ x, y, translationX, translationY }: PanGestureActiveEvent) {
-    return createBarRange(getBarAt(x - translationX, y - translationY), getBarAt(x, y));
-  }
-
   const drag = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: (event) => setDraggedLoop(getDraggedLoop(event)),
-    onDeactivate: (event) => {
+    // A pan's translation counts from its activation, which may already be over the next bar.
+    onBegin: ({ x, y }) => {
+      dragRef.current = { startBar: getBarAt(x, y), hasActivated: false };
+    },
+    onActivate: () => {
+      dragRef.current.hasActivated = true;
+    },
+    onUpdate: ({ x, y }) =>
+      setDraggedLoop(createBarRange(dragRef.current.startBar, getBarAt(x, y))),
+    onDeactivate: ({ x, y, canceled }) => {
       setDraggedLoop(undefined);
-      player.changeOptions({ loop: getDraggedLoop(event) });
+      if (canceled) return;
+      player.changeOptions({ loop: createBarRange(dragRef.current.startBar, getBarAt(x, y)) });
     },
   });
+
+  function handlePress(bar: number) {
+    // With a mouse, a drag ends in a click on its first bar.
+    if (dragRef.current.hasActivated) dragRef.current.hasActivated = false;
+    else player.changeOptions({ loop: getLoopAfterTap(loop, bar) });
+  }
 
   return (
     <Column gap="xxs">
@@ -92,7 +100,7 @@ export function LoopStrip({ player }: { player: Player }) {
                 role="checkbox"
                 aria-checked={isSelected}
                 aria-label={`Loop bar ${bar}`}
-                onPress={() => player.changeOptions({ loop: getLoopAfterTap(loop, bar) })}
+                onPress={() => handlePress(bar)}
                 style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
               >
                 <View style={[styles.tile, isSelected && styles.selected]}>
