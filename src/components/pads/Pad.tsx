@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { NoteheadIcon } from "@/components/staff";
-import { Text } from "@/components/ui";
+import { Column, Row, Text } from "@/components/ui";
 import type { Emitter } from "@/domain/events/emitter";
 import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
 import { applyOpacity, type ColorName, motion, radii, spacing, useTheme } from "@/theme";
@@ -31,10 +31,21 @@ const PAD_COLORS: Record<DrumVoice, ColorName> = {
   rideBell: "brassText",
 };
 
+const SHORT_LABELS: Record<DrumVoice, string> = {
+  ...VOICE_LABELS,
+  rimshot: "Rim",
+  crossStick: "Stick",
+  hhOpen: "Open",
+  hhPedal: "Pedal",
+  floorTom: "Floor",
+  rideBell: "Bell",
+};
+
 const FILL_OPACITY = 0.14;
 const FLASH_OPACITY = 0.55;
 const MIN_LARGE_LABEL_WIDTH = 150;
-const MIN_NOTEHEAD_HEIGHT = 84;
+const MIN_FULL_LABEL_WIDTH = 100;
+const MIN_STACKED_HEIGHT = 72;
 
 type PadProps = {
   frame: PadFrame;
@@ -44,7 +55,8 @@ type PadProps = {
   onActivate: () => void;
 };
 
-export function Pad({ frame: { voice, ...bounds }, hits, onActivate }: PadProps) {
+export function Pad({ frame, hits, onActivate }: PadProps) {
+  const { voice, ...bounds } = frame;
   const { colors } = useTheme();
   const color = colors[PAD_COLORS[voice]];
   const flashOpacity = useSharedValue(0);
@@ -79,19 +91,29 @@ export function Pad({ frame: { voice, ...bounds }, hits, onActivate }: PadProps)
         ]}
       >
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: color }, flashStyle]} />
-        {bounds.height >= MIN_NOTEHEAD_HEIGHT && (
-          <NoteheadIcon voice={voice} size={22} color={color} />
-        )}
-        <Text
-          variant={bounds.width >= MIN_LARGE_LABEL_WIDTH ? "titleSmall" : "label"}
-          align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-        >
-          {VOICE_LABELS[voice]}
-        </Text>
+        <PadLabel frame={frame} color={color} />
       </View>
     </View>
+  );
+}
+
+function PadLabel({ frame: { voice, width, height }, color }: { frame: PadFrame; color: string }) {
+  const isLarge = width >= MIN_LARGE_LABEL_WIDTH;
+  const isShortened = width < MIN_FULL_LABEL_WIDTH;
+  const isStacked = height >= MIN_STACKED_HEIGHT;
+  const Stack = isStacked ? Column : Row;
+  const smallVariant = isShortened ? "tabLabel" : "label";
+  return (
+    <Stack align="center" gap="xxs">
+      {(isStacked || isLarge) && <NoteheadIcon voice={voice} size={22} color={color} />}
+      <Text
+        variant={isLarge ? "titleSmall" : smallVariant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
+        {(isShortened ? SHORT_LABELS : VOICE_LABELS)[voice]}
+      </Text>
+    </Stack>
   );
 }
 

@@ -5,7 +5,7 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { Column, Row, Text, Touchable, useMeasuredSize } from "@/components/ui";
 import { createBarRange, formatBarRange, isBarInRange } from "@/domain/lesson/barRange";
 import type { BarRange } from "@/domain/lesson/types";
-import { createStylesHook, radii, sizes, spacing } from "@/theme";
+import { createStylesHook, radii, sizes, spacing, typography } from "@/theme";
 
 import type { Player } from "../hooks/usePlayer";
 
@@ -58,7 +58,7 @@ export function LoopStrip({ player }: { player: Player }) {
 
   return (
     <Column gap="xxs">
-      <Row gap="sm">
+      <Row align="flex-end" gap="sm">
         <Text variant="overline" color="muted">
           Loop
         </Text>
@@ -140,7 +140,7 @@ const useStyles = createStylesHook((colors) => ({
   clear: {
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
-    marginTop: -25,
+    marginTop: typography.label.lineHeight - sizes.touchTarget,
     alignItems: "flex-end",
     justifyContent: "flex-end",
   },

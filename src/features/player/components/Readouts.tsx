@@ -15,7 +15,7 @@ const MIN_SHOWN_STREAK_COUNT = 2;
 function useReadouts(run: Run) {
   const accuracy = useSnapshot(run.readouts, "accuracy");
   return {
-    accuracyText: accuracy === null ? NO_VALUE : formatAccuracy(accuracy),
+    accuracyText: accuracy === null ? null : formatAccuracy(accuracy),
     streakCount: useSnapshot(run.readouts, "streakCount"),
     lastGrade: useSnapshot(run.readouts, "lastGrade"),
   };
@@ -27,7 +27,7 @@ export function CardReadouts({ run }: { run: Run }) {
   return (
     <Row gap="xs">
       <Text variant="titleLarge" style={styles.accuracy}>
-        {accuracyText}
+        {accuracyText ?? "Get ready"}
       </Text>
       <Text variant="bodySmall" color="muted" numberOfLines={1} style={styles.streak}>
         {streakCount >= MIN_SHOWN_STREAK_COUNT && `${streakCount} in a row`}
@@ -50,12 +50,21 @@ export function CompactReadouts({ run }: { run: Run }) {
   );
 }
 
+export function PausedReadout({ run }: { run: Run }) {
+  const { accuracyText } = useReadouts(run);
+  return (
+    <Text variant="overline" color="muted">
+      Paused{accuracyText && ` · ${accuracyText}`}
+    </Text>
+  );
+}
+
 export function TabletReadouts({ run, writtenBpm }: { run: Run; writtenBpm: number }) {
   const { accuracyText, streakCount, lastGrade } = useReadouts(run);
   const tempoPct = useSnapshot(run.position, "tempoPct");
   return (
     <Row>
-      <Figure value={accuracyText} caption="Accuracy" />
+      <Figure value={accuracyText ?? NO_VALUE} caption="Accuracy" />
       <Figure value={streakCount} caption="In a row" />
       <Figure value={Math.round(getPlayedBpm(writtenBpm, tempoPct))} caption="BPM" />
       {lastGrade ? (

@@ -16,19 +16,28 @@ import type { Player } from "../hooks/usePlayer";
 /** A phone during a run: the music and the pads, and no control except Pause. */
 export function PhoneRunLayout({ player }: { player: Player }) {
   const { isLandscape } = useWindowLayout();
+  const isDisconnected = player.pauseReason === "disconnection";
   return (
     <Column flex={1} gap="sm">
       <PlayerHeader player={player} hasPosition>
         {isLandscape && <CompactReadouts run={player.run} />}
-        <IconButton
-          icon="pause"
-          label="Pause"
-          size={sizes.largeControl}
-          isDisabled={!player.isRunning}
-          onPress={player.pauseRun}
-        />
+        {isDisconnected ? (
+          <IconButton
+            icon="stop"
+            label="Stop and see results"
+            size={sizes.largeControl}
+            onPress={player.run.stop}
+          />
+        ) : (
+          <IconButton
+            icon="pause"
+            label="Pause"
+            size={sizes.largeControl}
+            onPress={player.pauseRun}
+          />
+        )}
       </PlayerHeader>
-      {player.status === "paused" && <PlayerNotices player={player} />}
+      {isDisconnected && <PlayerNotices player={player} />}
       {isLandscape ? <LandscapeBody player={player} /> : <PortraitBody player={player} />}
     </Column>
   );

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Column, Row } from "@/components/ui";
+import { Column, Row, Text } from "@/components/ui";
 import { ProfilePicker } from "@/features/billing";
 import { spacing, useWindowLayout } from "@/theme";
 
@@ -12,6 +12,7 @@ import { PlayerHeader } from "../components/PlayerHeader";
 import { PlayerNotices } from "../components/PlayerNotices";
 import { PlayerPads } from "../components/PlayerPads";
 import { QuickToggles } from "../components/QuickToggles";
+import { PausedReadout } from "../components/Readouts";
 import { RepetitionStatus } from "../components/RepetitionStatus";
 import { ScorePanel } from "../components/ScorePanel";
 import { ScoreToolbar } from "../components/ScoreToolbar";
@@ -27,10 +28,20 @@ export function PhoneSetupLayout({ player }: { player: Player }) {
   const isPaused = player.status === "paused";
   const hasWarmUpPads =
     !isPaused && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
-  const toolbar = <ScoreToolbar player={player} />;
+  const toolbar = (
+    <ScoreToolbar
+      player={player}
+      leading={isPaused ? <PausedReadout run={player.run} /> : undefined}
+    />
+  );
   const controls = (
     <>
-      {isPaused && player.isLooping && <RepetitionStatus player={player} />}
+      {isPaused && player.options.isSpeedBuilderOn && <RepetitionStatus player={player} />}
+      {isPaused && (
+        <Text variant="caption" color="muted">
+          A new loop, tempo or profile starts the run again.
+        </Text>
+      )}
       <LoopStrip player={player} />
       <TempoCard player={player} />
       <ProfilePicker

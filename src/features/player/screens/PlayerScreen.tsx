@@ -33,7 +33,7 @@ export function PlayerScreen({ route }: ScreenProps<"Player">) {
 function PlayerFrame({ player }: { player: Player }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, hasTwoColumns } = useWindowLayout();
   const { status, pauseReason, padsRef } = player;
   const gutter = isTablet ? spacing.xl : spacing.lg;
   const padding = {
@@ -59,7 +59,7 @@ function PlayerFrame({ player }: { player: Player }) {
     >
       <Column flex={1}>
         {isTablet ? <TabletLayout player={player} /> : <PhoneLayout player={player} />}
-        <View style={player.isRunning && styles.floating}>
+        <View style={player.isRunning && (hasTwoColumns ? styles.overTitle : styles.overMeter)}>
           <StrayNotice onOpen={player.pauseRun} />
         </View>
       </Column>
@@ -69,12 +69,7 @@ function PlayerFrame({ player }: { player: Player }) {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
-  // Over the title, so that the staff does not move when the notice appears mid-run.
-  floating: {
-    position: "absolute",
-    top: 0,
-    left: sizes.largeControl,
-    right: sizes.largeControl + spacing.sm,
-    maxWidth: 260,
-  },
+  // Out of the flow, so that the staff does not move when the notice appears mid-run.
+  overTitle: { position: "absolute", top: 0, left: sizes.largeControl, width: 260 },
+  overMeter: { position: "absolute", left: 0, right: 0, bottom: 0 },
 }));
