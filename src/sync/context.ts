@@ -9,8 +9,8 @@ export type DataTopic = "practice" | "profile" | "compositions" | "entitlement";
 /** What the steps of one pass share. `api` carries the token of `userId`. */
 export type SyncContext = {
   userId: string;
+  deviceId: string;
   api: ApiClient;
-  createId(): string;
   /** Runs `task` in a transaction, and then reports that `changedTopics` changed. */
   runTransaction<Result>(
     task: (sql: Sql) => Promise<Result>,

@@ -1,6 +1,4 @@
 import { adoptServerVersion, findBaseUpdatedAt, setBaseVersion } from "@/database/compositions";
-import type { Sql } from "@/database/database";
-import { defineStoredValue, DEVICE_OWNER_ID } from "@/database/keyValues";
 import { addLosingVersion } from "@/database/losingVersions";
 import {
   acknowledgeEntries,
@@ -11,8 +9,6 @@ import {
 } from "@/database/syncQueue";
 
 import { awaitAnswer, type SyncContext } from "./context";
-
-const storedDeviceId = defineStoredValue<string | null>("deviceId", null);
 
 export async function pushCompositions(context: SyncContext): Promise<void> {
   const { userId, runTransaction } = context;
@@ -28,13 +24,13 @@ export async function pushCompositions(context: SyncContext): Promise<void> {
 }
 
 async function pushComposition(context: SyncContext, entry: QueueEntry<"composition">) {
-  const { userId, api, runTransaction } = context;
-  const push = await runTransaction(async (sql) => ({
-    composition: entry.record,
-    deviceId: await ensureDeviceId(sql, context.createId),
-    baseUpdatedAt: await findBaseUpdatedAt(sql, userId, entry.record.id),
-  }));
-  const answer = await awaitAnswer(api.upsertComposition(push));
+  const { userId, deviceId, api, runTransaction } = context;
+  const baseUpdatedAt = await runTransaction((sql) =>
+    findBaseUpdatedAt(sql, userId, entry.record.id),
+  );
+  const answer = await awaitAnswer(
+    api.upsertComposition({ composition: entry.record, deviceId, baseUpdatedAt }),
+  );
 
   await runTransaction(
     async (sql) => {
@@ -48,12 +44,4 @@ async function pushComposition(context: SyncContext, entry: QueueEntry<"composit
     },
     ["compositions"],
   );
-}
-
-async function ensureDeviceId(sql: Sql, createId: () => string): Promise<string> {
-  const storedId = await storedDeviceId.read(sql, DEVICE_OWNER_ID);
-  if (storedId !== null) return storedId;
-  const deviceId = createId();
-  await storedDeviceId.write(sql, DEVICE_OWNER_ID, deviceId);
-  return deviceId;
 }

@@ -4,6 +4,7 @@ import { storedCurrentOwnerId } from "@/database/accounts";
 import type { Database } from "@/database/database";
 import { DEVICE_OWNER_ID } from "@/database/keyValues";
 import type { AuthSession } from "@/domain/account/types";
+import type { TokenStore } from "@/services/tokenStore";
 
 import type { DataTopic, SyncContext } from "./context";
 import { pullChanges } from "./pullChanges";
@@ -18,7 +19,7 @@ const STEPS = [pushPurchases, pushProfile, pushPractice, pushCompositions, pullC
 type PassOptions = {
   session: AuthSession;
   database: Database;
-  services: ServerAccess & { createId: () => string };
+  services: ServerAccess & { tokenStore: TokenStore };
   /** Called after each commit that changed `topics`. */
   onChange(topics: DataTopic[]): Promise<void>;
 };
@@ -28,7 +29,7 @@ type PassOptions = {
  * must not run two passes at once.
  */
 export async function runSyncPass(options: PassOptions): Promise<void> {
-  const context = createSyncContext(options);
+  const context = await createSyncContext(options);
   const failures: unknown[] = [];
   for (const runStep of STEPS) {
     try {
@@ -43,11 +44,16 @@ export async function runSyncPass(options: PassOptions): Promise<void> {
   if (failures.length > 0) throw failures[0];
 }
 
-function createSyncContext({ session, database, services, onChange }: PassOptions): SyncContext {
+async function createSyncContext({
+  session,
+  database,
+  services,
+  onChange,
+}: PassOptions): Promise<SyncContext> {
   return {
     userId: session.userId,
+    deviceId: await services.tokenStore.getDeviceId(),
     api: createApiClient(services, session.token),
-    createId: services.createId,
     async runTransaction(task, changedTopics) {
       const result = await database.runTransaction(async (sql) => {
         // Without this check, a late response could restore the data of a deleted account.
