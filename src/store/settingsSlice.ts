@@ -5,6 +5,7 @@ import { defineStoredValue, DEVICE_OWNER_ID } from "@/database/keyValues";
 import { storedAccountSettings, updateProfile } from "@/database/profile";
 import { DEFAULT_SETTINGS, type DeviceSettings, type Settings } from "@/domain/settings/settings";
 
+import { ownerChanged } from "./accountSlice";
 import { loadOwnerData, runOwnerTransaction, writeSyncedData } from "./ownerData";
 import type { AppThunk } from "./store";
 
@@ -17,6 +18,10 @@ export const settingsSlice = createSlice({
     settingsChanged(state, action: PayloadAction<Partial<Settings>>) {
       Object.assign(state, action.payload);
     },
+  },
+  extraReducers(builder) {
+    const { latencyOffsetMs, defaultProfile } = DEFAULT_SETTINGS;
+    builder.addCase(ownerChanged, (state) => ({ ...state, latencyOffsetMs, defaultProfile }));
   },
   selectors: { selectSettings: (state) => state },
 });

@@ -56,6 +56,6 @@ export function getSyncStatus(state: SyncState): SyncStatus {
     icon: "cloud-done-outline",
     tone: "success",
     title: "All synced",
-    subtitle: "Your practice and grooves are backed up",
+    subtitle: "Practice and grooves are backed up",
   };
 }

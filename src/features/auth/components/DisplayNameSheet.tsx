@@ -52,7 +52,7 @@ export function DisplayNameSheet({
     >
       <TextField
         label="Display name"
-        hint="Only you see it. Leave it empty to go without."
+        hint="Optional. Only you see it."
         error={isTooLong ? `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.` : undefined}
         autoFocus
         autoCapitalize="words"

@@ -16,9 +16,7 @@ export function DownloadDataItem() {
       <ListItem
         icon="download-outline"
         title="Download my data"
-        subtitle={
-          download.isPending ? "Preparing your file…" : "Everything in your account, as one file"
-        }
+        subtitle={download.isPending ? "Preparing your file…" : "Your whole account in one file"}
         trailing={
           download.isPending ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined
         }

@@ -26,10 +26,8 @@ export function ProfileItem({ user }: { user: User }) {
           </Text>
         </Column>
         <Column flex={1}>
-          <Text variant="titleSmall" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="bodySmall" color="muted" numberOfLines={2}>
+          <Text variant="titleSmall">{title}</Text>
+          <Text variant="bodySmall" color="muted">
             {user.email}
           </Text>
         </Column>

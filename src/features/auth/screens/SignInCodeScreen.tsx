@@ -1,16 +1,7 @@
 import { useState } from "react";
 
 import { getErrorBody, hasFailureKind } from "@/api/apiError";
-import {
-  Button,
-  Column,
-  Header,
-  Notice,
-  Screen,
-  Sheet,
-  Text,
-  useAsyncAction,
-} from "@/components/ui";
+import { Button, Notice, Sheet, Text, useAsyncAction } from "@/components/ui";
 import { CODE_LENGTH } from "@/domain/account/signInInput";
 import type { ScreenProps } from "@/routes";
 import { selectUser } from "@/store/accountSlice";
@@ -19,12 +10,12 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
 import { CodeField } from "../components/CodeField";
 import { ResendControl } from "../components/ResendControl";
-import { SignInIntroduction } from "../components/SignInIntroduction";
+import { SignInLayout } from "../components/SignInLayout";
 import { describeFailure } from "../failureText";
 import { useCountdown } from "../hooks/useCountdown";
 import { useLeaveSignIn } from "../hooks/useLeaveSignIn";
 
-export function SignInCodeScreen({ navigation, route }: ScreenProps<"SignInCode">) {
+export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">) {
   const { email, reason, resendAfterSec } = route.params;
   const dispatch = useAppDispatch();
   const previousUser = useAppSelector(selectUser);
@@ -38,13 +29,13 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<"SignInCode"
     setIsCodeResent(false);
     try {
       const user = await dispatch(signIn(email, enteredCode));
-      if (previousUser?.email === user.email && previousUser.id !== user.id)
-        setIsAccountRecreated(true);
+      const isRecreated = previousUser?.email === user.email && previousUser.id !== user.id;
+      if (isRecreated) setIsAccountRecreated(true);
       else leaveSignIn();
     } catch (error) {
       const errorCode = getErrorBody(error)?.code;
-      if (errorCode === "code_expired" || errorCode === "code_attempts_exceeded")
-        restartCountdown(0);
+      const needsNewCode = errorCode === "code_expired" || errorCode === "code_attempts_exceeded";
+      if (needsNewCode) restartCountdown(0);
       if (hasFailureKind(error, "refused")) setCode("");
       throw error;
     }
@@ -68,30 +59,32 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<"SignInCode"
 
   const failure = verification.error ?? resend.error;
   return (
-    <Screen width="form" header={<Header onBack={navigation.goBack} />}>
-      <Column gap="lg">
-        <SignInIntroduction icon="mail-unread-outline" title="Check your email">
-          Enter the six-digit code we sent to {email}
-        </SignInIntroduction>
-        <CodeField
-          code={code}
-          isInvalid={hasFailureKind(failure, "refused")}
-          onChange={changeCode}
-        />
-        {failure !== undefined && <Notice tone="danger" message={describeFailure(failure)} />}
-        {isCodeResent && <Notice tone="success" message="A new code is on its way." />}
-        <Button
-          label="Sign in"
-          isDisabled={code.length < CODE_LENGTH}
-          isLoading={verification.isPending}
-          onPress={() => verification.run(code)}
-        />
-        <ResendControl
-          remainingSec={remainingSec}
-          isLoading={resend.isPending}
-          onResend={resend.run}
-        />
-      </Column>
+    <SignInLayout
+      stepNumber={2}
+      title="Check your email"
+      message={
+        <>
+          Enter the six-digit code sent to{"\n"}
+          <Text weight="semibold" color="onHero">
+            {email}
+          </Text>
+        </>
+      }
+    >
+      <CodeField code={code} isInvalid={hasFailureKind(failure, "refused")} onChange={changeCode} />
+      {failure !== undefined && <Notice tone="danger" message={describeFailure(failure)} />}
+      {isCodeResent && <Notice tone="success" message="A new code is on its way." />}
+      <Button
+        label="Sign in"
+        isDisabled={code.length < CODE_LENGTH}
+        isLoading={verification.isPending}
+        onPress={() => verification.run(code)}
+      />
+      <ResendControl
+        remainingSec={remainingSec}
+        isLoading={resend.isPending}
+        onResend={resend.run}
+      />
       <Sheet
         isVisible={isAccountRecreated}
         title="This is a new account"
@@ -103,6 +96,6 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<"SignInCode"
           so you’re starting fresh. If you have Pro, restore it in Settings.
         </Text>
       </Sheet>
-    </Screen>
+    </SignInLayout>
   );
 }

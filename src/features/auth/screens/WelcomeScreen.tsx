@@ -1,31 +1,24 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Button, Column, Row, Text } from "@/components/ui";
-import { KitDrawing } from "@/features/kit";
 import type { ScreenProps } from "@/routes";
 import { useAppDispatch } from "@/store/hooks";
 import { markWelcomeSeen } from "@/store/onboardingSlice";
-import {
-  sizes,
-  spacing,
-  type TextVariant,
-  ThemeProvider,
-  useTheme,
-  useWindowLayout,
-} from "@/theme";
+import { sizes, spacing, type TextVariant, useTheme, useWindowLayout } from "@/theme";
+
+import { HeroKitDrawing } from "../components/HeroKitDrawing";
 
 /** A shorter window gets the smaller headline, so that both buttons show without scrolling. */
 const COMPACT_HEIGHT = 700;
 
 function Wordmark() {
+  const variant = useWindowLayout().isTablet ? "display" : "titleLarge";
   return (
-    <Text variant="title" weight="extrabold" color="onHero" align="center">
+    <Text variant={variant} weight="extrabold" color="onHero" align="center">
       Stick
-      <Text variant="title" weight="extrabold" color="brass">
+      <Text variant={variant} weight="extrabold" color="brass">
         wise
       </Text>
     </Text>
@@ -42,11 +35,11 @@ function Headline({ variant }: { variant: TextVariant }) {
         </Text>
       </Text>
       <Text
-        variant={variant === "display" ? "body" : "bodyLarge"}
+        variant={variant === "display" ? "bodySmall" : "bodyLarge"}
         color="onHeroMuted"
         align="center"
       >
-        Plug in any electronic kit, or use the pads. Every hit is graded as you play.
+        Plug in any electronic kit, or use the pads.{"\n"}Every hit is graded as you play.
       </Text>
     </Column>
   );
@@ -56,7 +49,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { height, isLandscape, isTablet } = useWindowLayout();
-  const isFocused = useIsFocused();
   const isCompact = height < COMPACT_HEIGHT;
   const phoneVariant = isCompact ? "display" : "displayLarge";
 
@@ -66,11 +58,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   }
 
   const headline = <Headline variant={isTablet ? "score" : phoneVariant} />;
-  const drawing = (
-    <ThemeProvider scheme="dark">
-      <KitDrawing highlightedVoice="snare" />
-    </ThemeProvider>
-  );
   const actions = (
     <Column gap="md" style={styles.formColumn}>
       <Button
@@ -85,14 +72,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 
   return (
     <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={styles.fill}>
-      {isFocused && <StatusBar style="light" />}
       <SafeAreaView style={styles.fill}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {isLandscape ? (
-            <Row gap="xxl" style={styles.page}>
-              <Column flex={1} gap="lg">
+            <Row gap="xxl" justify="space-evenly" style={styles.page}>
+              <Column flex={1} gap="lg" style={styles.formColumn}>
                 <Wordmark />
-                {drawing}
+                <HeroKitDrawing />
               </Column>
               <Column flex={1} gap={isTablet ? "xxxl" : "lg"} style={styles.formColumn}>
                 {headline}
@@ -108,7 +94,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             >
               <Wordmark />
               <View style={{ width: "100%", maxWidth: height * (isCompact ? 0.42 : 0.55) }}>
-                {drawing}
+                <HeroKitDrawing />
               </View>
               <View style={styles.formColumn}>{headline}</View>
               {actions}
