@@ -1,4 +1,5 @@
 export { ProBadge } from "./components/ProBadge";
+export { ProfilePicker } from "./components/ProfilePicker";
 export { SubscriptionSection } from "./components/SubscriptionSection";
 export { useBillingLifecycle } from "./hooks/useBillingLifecycle";
 export { useProGate } from "./hooks/useProGate";

@@ -1,13 +1,10 @@
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { selectIsPro } from "@/store/entitlementSlice";
 
 const BUY_YEARLY = "Buy yearly · $59.99";
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** `behavior` applies once the plans have loaded. */
 async function openPaywall(behavior = "succeed") {
