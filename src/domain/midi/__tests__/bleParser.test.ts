@@ -57,8 +57,8 @@ test("a discarded message still gives the packet its last timestamp", () => {
   expect(lastSenderMs).toBe(10);
 });
 
-test("random packets never corrupt the next one", () => {
-  fc.assert(
+test("random packets never corrupt the next one", async () => {
+  await fc.assert(
     fc.property(fc.array(fc.uint8Array({ maxLength: 20 })), (noisePackets) => {
       const parser = createBleParser();
       for (const noise of noisePackets) parser.parsePacket([0x80, ...noise]);

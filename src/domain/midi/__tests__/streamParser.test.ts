@@ -50,8 +50,8 @@ test.each([
   expect(parseNotes(hex)).toEqual(expectedNotes);
 });
 
-test("random bytes never corrupt the next message", () => {
-  fc.assert(
+test("random bytes never corrupt the next message", async () => {
+  await fc.assert(
     fc.property(fc.uint8Array({ maxLength: 200, size: "max" }), (noise) => {
       const messages = parseBytes([...noise, 0x99, 38, 100]);
       expect(messages.at(-1)).toMatchObject({ type: "noteOn", note: 38, velocity: 100 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { AdaptiveColumns, Card, Column, Text } from "@/components/ui";
+import { Card, Column, Text } from "@/components/ui";
 import { createPresetMapping } from "@/domain/midi/presets";
 import type { KitIdentity } from "@/domain/midi/types";
 import { spacing } from "@/theme";
@@ -8,14 +8,14 @@ import { spacing } from "@/theme";
 import { useKitMapping } from "../hooks/useKitMapping";
 import { BrandList } from "./BrandList";
 import { KitSummary } from "./KitSummary";
-import { SetupFrame } from "./SetupFrame";
+import { SetupColumns, SetupFrame } from "./SetupFrame";
 
 /** Creates the profile of a kit whose name selects no preset. */
 export function BrandStep({ kit }: { kit: KitIdentity }) {
   const { saveMapping } = useKitMapping(kit);
   return (
     <SetupFrame stepIndex={1}>
-      <AdaptiveColumns
+      <SetupColumns
         first={
           <>
             <Card>

@@ -5,7 +5,6 @@ import { StyleSheet } from "react-native";
 import { AudioFailureNotice } from "@/components/audio/AudioFailureNotice";
 import { Pads } from "@/components/pads/Pads";
 import {
-  AdaptiveColumns,
   Card,
   ListSection,
   Notice,
@@ -25,7 +24,7 @@ import { type ActiveInput, useActiveInput } from "../hooks/useActiveInput";
 import { useCalibration } from "../hooks/useCalibration";
 import { CalibrationSetup } from "./CalibrationSetup";
 import { CalibrationStatus, LISTENING_TEXT } from "./CalibrationStatus";
-import { type SetupAction, SetupFrame } from "./SetupFrame";
+import { type SetupAction, SetupColumns, SetupFrame } from "./SetupFrame";
 
 type CalibrationFlowProps = { stepIndex: number | null; onDone: () => void };
 
@@ -102,7 +101,7 @@ function InputCalibration({
 
   return (
     <SetupFrame stepIndex={stepIndex} actions={listActions()}>
-      <AdaptiveColumns
+      <SetupColumns
         first={
           <>
             {calibration.hasAudioFailed && <AudioFailureNotice onRetry={startAttempt} />}

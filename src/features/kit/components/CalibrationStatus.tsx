@@ -1,5 +1,6 @@
 import { Column, Icon, Text } from "@/components/ui";
 import { CALIBRATION_HIT_COUNT } from "@/domain/midi/calibration";
+import { useWindowLayout } from "@/theme";
 
 import type { ActiveInput } from "../hooks/useActiveInput";
 import type { CalibrationPhase } from "../hooks/useCalibration";
@@ -86,9 +87,10 @@ export function CalibrationStatus({ phase, hitCount, input }: CalibrationStatusP
 }
 
 function DialFigure({ value, unit }: { value: number; unit: string }) {
+  const { isTablet } = useWindowLayout();
   return (
     <Column accessible role="group" aria-label={`${value} ${unit}`} align="center">
-      <Text variant="displayLarge">{value}</Text>
+      <Text variant={isTablet ? "score" : "displayLarge"}>{value}</Text>
       <Text variant="label" color="muted">
         {unit}
       </Text>

@@ -47,7 +47,7 @@ export function ConnectionPrompt({
       />
     );
   }
-  // In one column the card would push the list of kits out of view.
+  // On an upright phone the card would push the list of kits out of view.
   if (hasSources)
     return hasTwoColumns && <PromptCard illustration={illustration} {...PROMPTS.found} />;
   return (

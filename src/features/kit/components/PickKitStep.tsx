@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { Linking } from "react-native";
 
-import { AdaptiveColumns, ListItem, ListSection, Notice } from "@/components/ui";
+import { ListItem, ListSection, Notice } from "@/components/ui";
 import { formatCount } from "@/domain/text/formatCount";
 import { useStackNavigation } from "@/routes";
 import type { KitConnectionState } from "@/services/midi/kitConnection";
@@ -16,7 +16,7 @@ import { ConnectionHelp } from "./ConnectionHelp";
 import { ConnectionPrompt } from "./ConnectionPrompt";
 import { LinkNotice } from "./LinkNotice";
 import { SaveFailureNotice } from "./SaveFailureNotice";
-import { SetupFrame } from "./SetupFrame";
+import { SetupColumns, SetupFrame } from "./SetupFrame";
 import { SourceList } from "./SourceList";
 
 const SETTINGS_ACTION = { label: "Open settings", onPress: () => void Linking.openSettings() };
@@ -118,7 +118,7 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
           : [{ ...scanAction, icon: "bluetooth" }]
       }
     >
-      <AdaptiveColumns first={statusPanel} second={optionPanel} />
+      <SetupColumns first={statusPanel} second={optionPanel} />
     </SetupFrame>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Column, Header, Row, Screen } from "@/components/ui";
+import { AdaptiveColumns, Button, Column, Header, Row, Screen } from "@/components/ui";
 import { useStackNavigation } from "@/routes";
 import { sizes, useWindowLayout } from "@/theme";
 
@@ -44,6 +44,7 @@ export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: 
         />
       }
       footer={!isShort && buttons}
+      width={isLandscape ? "page" : "reading"}
       isScrollable={isScrollable}
     >
       {stepIndex !== null && !isShort && <SetupSteps currentIndex={stepIndex} />}
@@ -51,6 +52,17 @@ export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: 
         {children}
       </Column>
     </Screen>
+  );
+}
+
+/** Two columns in landscape only: set-up has too little content for two on an upright tablet. */
+export function SetupColumns({ first, second }: ComponentProps<typeof AdaptiveColumns>) {
+  if (useWindowLayout().isLandscape) return <AdaptiveColumns first={first} second={second} />;
+  return (
+    <>
+      {first}
+      {second}
+    </>
   );
 }
 

@@ -25,7 +25,7 @@ export function SetupSteps({ currentIndex }: { currentIndex: number }) {
         const isDone = index < currentIndex;
         const isCurrent = index === currentIndex;
         return (
-          <Row key={label} style={styles.step}>
+          <Row key={label} style={[styles.step, !isCurrent && styles.shrinkable]}>
             <View style={[styles.disc, isDone && styles.doneDisc, isCurrent && styles.currentDisc]}>
               {isDone ? (
                 <Icon name="checkmark" size={16} color="onGrade" />
@@ -39,7 +39,8 @@ export function SetupSteps({ currentIndex }: { currentIndex: number }) {
               <Text
                 variant="label"
                 color={index > currentIndex ? "muted" : "heading"}
-                style={styles.label}
+                numberOfLines={1}
+                style={styles.shrinkable}
               >
                 {label}
               </Text>
@@ -58,8 +59,8 @@ const useStyles = createStylesHook((colors) => ({
     alignSelf: "center",
     paddingHorizontal: spacing.xs,
   },
-  step: { flexShrink: 1, gap: spacing.xs + spacing.xxs },
-  label: { flexShrink: 1 },
+  step: { gap: spacing.xs + spacing.xxs },
+  shrinkable: { flexShrink: 1 },
   disc: {
     width: 26,
     height: 26,
