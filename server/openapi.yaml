@@ -864,7 +864,7 @@ components:
     CompositionPush:
       type: object
       description: |
-        `deviceId` is a random id generated once per local database. `baseUpdatedAt` is the `updatedAt` of the server
+        `deviceId` is a random id generated once per device. `baseUpdatedAt` is the `updatedAt` of the server
         version that the local edits started from, and is omitted for a composition that was never acknowledged. Every
         edit, a deletion included, must raise `composition.updatedAt`.
       required: [composition, deviceId]
@@ -894,7 +894,7 @@ components:
           description: |
             The versions that lost a conflict, to offer as copies: the pushed one, or another device's. Empty without
             a conflict. Tombstones and versions with the winner's content are left out. A retry repeats them, so
-            deduplicate by `id` and `updatedAt`.
+            deduplicate by content.
           items:
             $ref: "#/components/schemas/Composition"
 
