@@ -1,6 +1,6 @@
 import type { Clock } from "@/domain/run/ports";
 
-export type SimulatedClock = Clock & {
+type SimulatedClock = Clock & {
   /** Moves time forward to `timeMs`, running each interval callback at its due time. */
   advanceTo(timeMs: number): void;
   advanceBy(durationMs: number): void;

@@ -25,7 +25,7 @@ export type SimulatedHit = {
   deliveryDelayMs?: number;
 };
 
-export type SimulatedRunSetup = {
+type SimulatedRunSetup = {
   /** Default: Standard at 100% tempo. */
   options?: Partial<RunOptions>;
   sound?: Partial<SoundOptions>;

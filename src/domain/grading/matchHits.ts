@@ -7,7 +7,7 @@ export type TimedNote = { voice: DrumVoice; timeMs: number };
 
 export type MatchRules = { profile: Profile; substitutes: VoiceSubstitutes };
 
-export type Match<Note> = { note: Note; hit: PreparedHit; offsetMs: number };
+type Match<Note> = { note: Note; hit: PreparedHit; offsetMs: number };
 
 const EASY_VOICE_GROUPS: Partial<Record<DrumVoice, "hiHat" | "tom">> = {
   hhClosed: "hiHat",

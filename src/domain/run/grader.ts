@@ -42,7 +42,7 @@ type ScheduledNote = TimedNote & { tick: number; bar: GradedBar };
 export type BarRevision = Pick<GradedBar, "barIndex" | "notes" | "extras"> & { fromTick: number };
 
 /** Grades the hits of one timeline. Every time has had latency subtracted; see `getHitTimeMs`. */
-export type Grader = {
+type Grader = {
   /** Matches the last two seconds again, for the live display. */
   gradeHit: (hit: HitEvent, hitTimeMs: number, nowMs: number) => BarRevision[];
   /** Returns no revision unless a note has become missed. */

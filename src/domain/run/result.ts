@@ -6,13 +6,13 @@ import type { RunRecord } from "../progress/types";
 import { getPlayedBpm } from "./tempo";
 import type { RunOptions } from "./types";
 
-export type RecordedHit = Omit<HitEvent, "timestampMs"> & {
+type RecordedHit = Omit<HitEvent, "timestampMs"> & {
   /** Fractional ticks from the start of its bar; negative for an early hit of the first note. */
   tick: number;
   isFalseTriggerCandidate: boolean;
 };
 
-export type PlayedNote = GradedNote & {
+type PlayedNote = GradedNote & {
   /** The matched hit's velocity; null for a missed note. */
   velocity: number | null;
 };

@@ -15,7 +15,7 @@ const MAX_OVERDUE_MS = 10;
 
 export type BarSound = { tick: number; sample: SampleName; gain: number };
 
-export type SoundSource = {
+type SoundSource = {
   timeline: Timeline;
   /** Also called for count-in bars, whose index is below `timeline.startBarIndex`. */
   listBarSounds: (barIndex: number) => BarSound[];

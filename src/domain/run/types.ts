@@ -28,7 +28,7 @@ export type SoundOptions = Pick<
 
 export type RunInput = { latency: Latency; substitutes: VoiceSubstitutes };
 
-export type RunStatus = "ready" | "countIn" | "playing" | "paused" | "finished";
+type RunStatus = "ready" | "countIn" | "playing" | "paused" | "finished";
 
 /** `idle` is the run's own pause, after two repetitions without a hit. */
 export type PauseReason =

@@ -100,7 +100,7 @@ describe.each([
   ["a single run", singleRunArbitrary],
   ["a loop", loopArbitrary],
 ])("%s", (_, runArbitrary) => {
-  test("counts every note exactly once", () => {
+  test("counts every note exactly once", async () => {
     const property = fc.property(runArbitrary, ({ pattern, repetitionCount, ...setup }) => {
       const { playedBars, counts } = playPattern(pattern, setup);
 
@@ -113,20 +113,20 @@ describe.each([
         countExpectedNotes(counts),
       );
     });
-    fc.assert(property, PARAMETERS);
+    await fc.assert(property, PARAMETERS);
   });
 
-  test("counts every hit exactly once", () => {
+  test("counts every hit exactly once", async () => {
     const property = fc.property(runArbitrary, ({ pattern, ...setup }) => {
       const { counts, falseTriggerCount } = playPattern(pattern, setup);
 
       const matchedCount = counts.perfect + counts.early + counts.late;
       expect(matchedCount + counts.extra + falseTriggerCount).toBe(setup.hits.length);
     });
-    fc.assert(property, PARAMETERS);
+    await fc.assert(property, PARAMETERS);
   });
 
-  test("scores the same at 1 to 120 frames a second, with hits delivered up to 100 ms late", () => {
+  test("scores the same at 1 to 120 frames a second, with hits delivered up to 100 ms late", async () => {
     const frameRateArbitrary = fc.integer({ min: 1, max: 120 });
     const property = fc.property(
       runArbitrary,
@@ -140,11 +140,11 @@ describe.each([
         expect(getScore(result)).toEqual(getScore(expected));
       },
     );
-    fc.assert(property, PARAMETERS);
+    await fc.assert(property, PARAMETERS);
   });
 });
 
-test("the live grades equal those of one match over the whole run", () => {
+test("the live grades equal those of one match over the whole run", async () => {
   const property = fc.property(singleRunArbitrary, ({ pattern, options, hits }) => {
     const notes = listExactHits(pattern);
     const timedHits = hits
@@ -166,5 +166,5 @@ test("the live grades equal those of one match over the whole run", () => {
       notes.map((note) => matchesByNote.get(note)?.offsetMs ?? null),
     );
   });
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
