@@ -3,7 +3,7 @@ import type { Colors } from "@/theme";
 import type { Ink, Layer } from "./layers";
 
 // Stroke widths, in staff spaces.
-const LIGHT_THICKENING = 0.05;
+const LIGHT_THICKENING = 0.07;
 const DARK_THICKENING = 0.11;
 const RING_THICKNESS = 0.13;
 const RING_DASHES = [0.36, 0.268];

@@ -64,9 +64,8 @@ function getFlagGlyph({ value }: RhythmEvent, { isUp }: Stem): Glyph | null {
 function engraveParentheses({ tick, voice }: Note, obstacles: Shape[]): Shape[] {
   const { noteheadParenthesisLeft: opening, noteheadParenthesisRight: closing } = MUSIC_GLYPHS;
   const y = getVoiceY(voice);
-  const { left, right } = getBounds(
-    obstacles.filter((shape) => shape.top <= y && shape.bottom >= y),
-  );
+  const level = placeGlyph("parenthesis", tick, opening, 0, y);
+  const { left, right } = getBounds(obstacles.filter((shape) => hasVerticalOverlap(shape, level)));
   return [
     placeGlyph("parenthesis", tick, opening, left - PARENTHESIS_GAP - opening.width, y),
     placeGlyph("parenthesis", tick, closing, right + PARENTHESIS_GAP, y),

@@ -6,7 +6,7 @@ import type { EngravedBar } from "./engraveBar";
 import type { Frame } from "./frame";
 import { getBounds, moveShape, type Shape } from "./shapes";
 
-/** The smallest gap between the last symbol and the closing barline. */
+/** The smallest gap between a symbol and a barline. */
 const BARLINE_CLEARANCE = 0.7;
 
 /** The geometry of one bar. x is 0 at its left edge. */
@@ -37,13 +37,16 @@ export function getTickX(layout: Pick<BarLayout, "downbeatX" | "tickWidth">, tic
 }
 
 /** Returns the smallest width at which no two symbols of the bar collide. */
-export function getMinBarWidth({ bar, music, minTickWidth }: EngravedBar, signs: BarSigns): number {
+export function getMinBarWidth(
+  { bar, music, sticking, counting, minTickWidth }: EngravedBar,
+  signs: BarSigns,
+): number {
   let musicWidth = METERS[bar.timeSig].ticksPerBar * minTickWidth;
   const closingWidth = getClosingWidth(signs);
-  for (const shape of music) {
+  for (const shape of music.concat(sticking, counting)) {
     musicWidth = Math.max(musicWidth, shape.endTick * minTickWidth + shape.right + closingWidth);
   }
-  return engraveOpening(bar, signs).width + DOWNBEAT_INDENT + musicWidth;
+  return engraveOpening(bar, signs).width + getDownbeatIndent(music) + musicWidth;
 }
 
 export function layoutBar(
@@ -51,12 +54,12 @@ export function layoutBar(
   { width, frame, signs, isContinued }: BarLayoutOptions,
 ): BarLayout {
   const opening = engraveOpening(bar, signs);
-  const downbeatX = opening.width + DOWNBEAT_INDENT;
+  const downbeatX = opening.width + getDownbeatIndent(music);
 
   const endX = isContinued ? width + DOWNBEAT_INDENT : width;
   let tickWidth = (endX - downbeatX) / METERS[bar.timeSig].ticksPerBar;
   const maxRight = width - getClosingWidth(signs) - downbeatX;
-  for (const { right, endTick } of music) {
+  for (const { right, endTick } of music.concat(sticking, counting)) {
     if (endTick > 0) tickWidth = Math.min(tickWidth, (maxRight - right) / endTick);
   }
 
@@ -73,6 +76,11 @@ export function layoutBar(
     engraveBarline(signs.endBarline).map((shape) => moveShape(shape, width, width)),
   );
   return { bar, frame, width, downbeatX, tickWidth, shapes };
+}
+
+function getDownbeatIndent(music: Shape[]): number {
+  const downbeat = getBounds(music.filter(({ tick }) => tick === 0));
+  return Math.max(DOWNBEAT_INDENT, BARLINE_CLEARANCE - downbeat.left);
 }
 
 function getClosingWidth(signs: BarSigns): number {

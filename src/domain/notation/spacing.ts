@@ -1,6 +1,6 @@
 import { TICKS_PER_QUARTER } from "../lesson/meter";
 import { groupByTick } from "./bars";
-import { hasVerticalOverlap, type Shape } from "./shapes";
+import { getBounds, hasVerticalOverlap, type Shape } from "./shapes";
 
 const MIN_QUARTER_WIDTH = 5;
 
@@ -8,23 +8,28 @@ const MIN_QUARTER_WIDTH = 5;
 const MIN_COLUMN_DISTANCE = 1.75;
 
 /**
- * Returns the smallest width of a tick that keeps `gap` between the shapes of adjacent columns.
+ * Returns the smallest width of a tick that keeps `gap` between the shapes of different ticks.
  * Position is linear in time, so the tightest pair of columns sets the spacing of the whole bar.
  */
 export function getMinTickWidth(shapes: Shape[], gap: number): number {
-  const columns = [...groupByTick(shapes.filter((shape) => shape.tick === shape.endTick))];
-  columns.sort((first, second) => first[0] - second[0]);
+  const shapesByTick = groupByTick(shapes.filter((shape) => shape.tick === shape.endTick));
+  const columns = [...shapesByTick].map(([tick, column]) => ({
+    tick,
+    shapes: column,
+    bounds: getBounds(column),
+  }));
 
   let tickWidth = MIN_QUARTER_WIDTH / TICKS_PER_QUARTER;
-  let previousTick = -Infinity;
-  let previousColumn: Shape[] = [];
-  for (const [tick, column] of columns) {
-    tickWidth = Math.max(
-      tickWidth,
-      getMinDistance(previousColumn, column, gap) / (tick - previousTick),
-    );
-    previousTick = tick;
-    previousColumn = column;
+  for (const first of columns) {
+    for (const second of columns) {
+      const tickCount = second.tick - first.tick;
+      const boundsDistance = Math.max(
+        MIN_COLUMN_DISTANCE,
+        first.bounds.right + gap - second.bounds.left,
+      );
+      if (tickCount <= 0 || tickCount * tickWidth >= boundsDistance) continue;
+      tickWidth = Math.max(tickWidth, getMinDistance(first.shapes, second.shapes, gap) / tickCount);
+    }
   }
   return tickWidth;
 }

@@ -10,6 +10,9 @@ import {
 } from "./shapes";
 import { getVoiceY } from "./voiceNotation";
 
+/** A rimshot's slash rises above its notehead, so its stem is longer to keep a flag clear. */
+const SLASH_CLEARANCE = 0.25;
+
 /** What every stem of one part of a bar shares. Equal tips make the beams flat and level. */
 export type Stem = {
   isUp: boolean;
@@ -20,8 +23,8 @@ export type Stem = {
 };
 
 export function getStem(part: Part, notes: Note[]): Stem {
-  const noteYs = notes.map((note) => getVoiceY(note.voice));
   if (part === "feet") {
+    const noteYs = notes.map(({ voice }) => getVoiceY(voice));
     const left = -NOTEHEAD_WIDTH / 2;
     return {
       isUp: false,
@@ -30,6 +33,9 @@ export function getStem(part: Part, notes: Note[]): Stem {
       right: left + STEM_THICKNESS,
     };
   }
+  const noteYs = notes.map(
+    ({ voice }) => getVoiceY(voice) - (voice === "rimshot" ? SLASH_CLEARANCE : 0),
+  );
   // A floor tom's stem reaches as high as a snare's, which keeps its beams above the staff.
   const tipY = Math.min(getVoiceY("snare"), ...noteYs) - STEM_LENGTH;
   const right = NOTEHEAD_WIDTH / 2;

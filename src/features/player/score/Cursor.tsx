@@ -6,7 +6,7 @@ import { METERS } from "@/domain/lesson/meter";
 import { getTickX } from "@/domain/notation/layoutBar";
 import { applyOpacity, createStylesHook, useTheme } from "@/theme";
 
-import type { Arrangement } from "./arrangement";
+import { type Arrangement, getPlacement } from "./arrangement";
 
 const LINE_WIDTH = 3;
 const TRAIL_WIDTH = 36;
@@ -16,10 +16,10 @@ type CursorProps = { arrangement: Arrangement; barIndex: number; position: Share
 
 /** Returns the line that the cursor travels during bar `barIndex`. */
 function getTrack({ locateBar, scale }: Arrangement, barIndex: number) {
-  const { layout, x, y } = locateBar(barIndex);
+  const { layout, x, keyframes } = locateBar(barIndex);
   const startX = x + getTickX(layout, 0) * scale;
   const endX = x + getTickX(layout, METERS[layout.bar.timeSig].ticksPerBar) * scale;
-  return { barIndex, startX, endX, y, height: layout.frame.height * scale };
+  return { barIndex, startX, endX, keyframes, height: layout.frame.height * scale };
 }
 
 export function Cursor({ arrangement, barIndex, position }: CursorProps) {
@@ -30,7 +30,8 @@ export function Cursor({ arrangement, barIndex, position }: CursorProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const track = position.get() < nextTrack.barIndex ? currentTrack : nextTrack;
     const x = track.startX + (position.get() - track.barIndex) * (track.endX - track.startX);
-    return { transform: [{ translateX: x }, { translateY: track.y }] };
+    const y = getPlacement(track.keyframes, position.get())?.y ?? 0;
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
     <Animated.View

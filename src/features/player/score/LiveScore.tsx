@@ -61,7 +61,6 @@ export function LiveScore({
         system={system}
         scale={arrangement.scale}
         position={position}
-        barIndex={barIndex}
         playedRange={order.range}
         selection={selection}
         run={run}
@@ -81,7 +80,7 @@ export function LiveScore({
         )}
         {findBarAt ? (
           <LoopDragArea
-            findBarAt={(x, y) => findBarAt(barIndex, x, y)}
+            findBarAt={(x, y) => findBarAt(position.get(), x, y)}
             onLoopChange={onLoopChange}
             renderScore={renderSystems}
           />

@@ -28,6 +28,7 @@ export function LoopDragArea({ findBarAt, onLoopChange, renderScore }: LoopDragA
   }
 
   const drag = usePanGesture({
+    testID: "staff-loop-drag",
     runOnJS: true,
     onUpdate: (event) => setSelection(getSelection(event)),
     onDeactivate: (event) => {

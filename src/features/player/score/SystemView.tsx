@@ -9,13 +9,7 @@ import { isBarInRange } from "@/domain/lesson/barRange";
 import type { BarRange } from "@/domain/lesson/types";
 import { applyOpacity, createStylesHook } from "@/theme";
 
-import {
-  getPlacement,
-  getSettledPlacement,
-  INACTIVE_OPACITY,
-  type Placement,
-  type System,
-} from "./arrangement";
+import { getPlacement, INACTIVE_OPACITY, type Placement, type System } from "./arrangement";
 import { LiveBar, type LiveBarProps } from "./LiveBar";
 
 const HIDDEN_PLACEMENT: Placement = { x: 0, y: 0, zoom: 1, opacity: 0, height: 0 };
@@ -23,7 +17,6 @@ const HIDDEN_PLACEMENT: Placement = { x: 0, y: 0, zoom: 1, opacity: 0, height: 0
 type SystemViewProps = Omit<LiveBarProps, "layout"> & {
   system: System;
   position: SharedValue<number>;
-  barIndex: number;
   /** Bars outside it are dimmed. */
   playedRange: BarRange;
   /** The bars that a finger is dragging across. */
@@ -34,7 +27,6 @@ type SystemViewProps = Omit<LiveBarProps, "layout"> & {
 export function SystemView({
   system,
   position,
-  barIndex,
   playedRange,
   selection,
   hasGrades,
@@ -48,10 +40,7 @@ export function SystemView({
     return { opacity, height, transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
   return (
-    <Animated.View
-      aria-hidden={!getSettledPlacement(system, barIndex)}
-      style={[styles.system, animatedStyle]}
-    >
+    <Animated.View aria-hidden={!system.isInView} style={[styles.system, animatedStyle]}>
       {bars.map((layout) => (
         <View
           key={layout.bar.number}

@@ -9,6 +9,10 @@ import { countBars } from "@/domain/run/timeline";
 
 export const INACTIVE_OPACITY = 0.6;
 
+// A finished line stays still for a moment, so that its last grade is seen, and then scrolls away.
+const SCROLL_DELAY_BARS = 0.2;
+const SCROLL_DURATION_BARS = 0.8;
+
 export type PlayOrder = { range: BarRange; isLooping: boolean };
 
 export type Placement = {
@@ -21,14 +25,26 @@ export type Placement = {
   height: number;
 };
 
-/** A null placement hides the system. */
-type Keyframe = { fromPosition: number; placement: Placement | null };
+type Keyframe = {
+  fromPosition: number;
+  /** Null hides the system. */
+  placement: Placement | null;
+  /** When true, `y` eases from the previous keyframe's value instead of changing at once. */
+  isScrolled?: boolean;
+};
 
 /** Bars that are placed together: one bar on a phone, one line on a tablet. */
-export type System = { key: string; bars: BarLayout[]; keyframes: Keyframe[]; hasGrades: boolean };
+export type System = {
+  key: string;
+  bars: BarLayout[];
+  keyframes: Keyframe[];
+  hasGrades: boolean;
+  /** False for a system that is only mounted in advance. */
+  isInView: boolean;
+};
 
-/** Where a bar stands while it is played. */
-type BarLocation = { layout: BarLayout; x: number; y: number };
+/** A bar's left edge while it is played, and the keyframes of its system. */
+type BarLocation = { layout: BarLayout; x: number; keyframes: Keyframe[] };
 
 export type PreviewLabel = { text: string; x: number; y: number; width: number; height: number };
 
@@ -50,24 +66,27 @@ export type Arrangement = {
   listLabels: (barIndex: number) => PreviewLabel[];
   locateBar: (barIndex: number) => BarLocation;
   /** Returns the number of the bar nearest to a point. Absent where bars cannot be selected. */
-  findBarAt?: (barIndex: number, x: number, y: number) => number | undefined;
+  findBarAt?: (position: number, x: number, y: number) => number | undefined;
 };
 
 export function isBarPlayed({ range, isLooping }: PlayOrder, barIndex: number): boolean {
   return barIndex >= 0 && (isLooping || barIndex < countBars(range));
 }
 
-/** Returns the placement of the last keyframe in the list that `position` has reached. */
+/** `keyframes` is in ascending order of `fromPosition`. Before the first, the system is hidden. */
 export function getPlacement(keyframes: Keyframe[], position: number): Placement | null {
   "worklet";
   let placement: Placement | null = null;
-  for (const keyframe of keyframes) {
-    if (position >= keyframe.fromPosition) placement = keyframe.placement;
+  for (const { fromPosition, placement: target, isScrolled } of keyframes) {
+    if (position < fromPosition) break;
+    const progress =
+      Math.max(0, position - fromPosition - SCROLL_DELAY_BARS) / SCROLL_DURATION_BARS;
+    if (isScrolled && progress < 1 && placement && target && target.y !== placement.y) {
+      const easedProgress = (1 - Math.cos(Math.PI * progress)) / 2;
+      placement = { ...target, y: placement.y + easedProgress * (target.y - placement.y) };
+    } else {
+      placement = target;
+    }
   }
   return placement;
-}
-
-/** Returns the placement in the middle of bar `barIndex`, after the changes around its barline. */
-export function getSettledPlacement(system: System, barIndex: number): Placement | null {
-  return getPlacement(system.keyframes, barIndex + 0.5);
 }

@@ -3,7 +3,13 @@ import { getMinBarWidth, layoutBar } from "@/domain/notation/layoutBar";
 import { breakIntoLines } from "@/domain/notation/lines";
 import { countBars, getBarNumber } from "@/domain/run/timeline";
 
-import { type Arrangement, type ArrangementInput, isBarPlayed, type System } from "./arrangement";
+import {
+  type Arrangement,
+  type ArrangementInput,
+  getPlacement,
+  isBarPlayed,
+  type System,
+} from "./arrangement";
 import { getPhoneSlots } from "./phoneSlots";
 
 /** Bar by bar. Each bar is drawn once, and moves from slot to slot at each barline. */
@@ -21,19 +27,22 @@ export function arrangeForPhone(input: ArrangementInput, isPreviewRequired: bool
   );
   const getLayout = (barIndex: number) => getBar(layouts, getBarNumber(order.range, barIndex));
 
+  const listKeyframes = (barIndex: number) => [
+    { fromPosition: barIndex - 1, placement: slots.next },
+    { fromPosition: barIndex, placement: current },
+    { fromPosition: barIndex + 1, placement: slots.previous },
+    { fromPosition: barIndex + 2, placement: null },
+  ];
+
   function createSystem(barIndex: number, currentBarIndex: number): System {
-    // A short loop has one bar in several systems. Its coming repetitions have no grades yet.
-    const isComingRepetition = barIndex - currentBarIndex >= Math.min(2, countBars(order.range));
+    const keyframes = listKeyframes(barIndex);
     return {
-      key: String(barIndex),
+      key: `bar-${barIndex}`,
       bars: [getLayout(barIndex)],
-      hasGrades: !isComingRepetition,
-      keyframes: [
-        { fromPosition: barIndex - 1, placement: slots.next },
-        { fromPosition: barIndex, placement: current },
-        { fromPosition: barIndex + 1, placement: slots.previous },
-        { fromPosition: barIndex + 2, placement: null },
-      ],
+      keyframes,
+      // A short loop has one bar in several systems. Its coming repetitions have no grades yet.
+      hasGrades: barIndex - currentBarIndex < countBars(order.range),
+      isInView: getPlacement(keyframes, currentBarIndex) !== null,
     };
   }
 
@@ -49,6 +58,10 @@ export function arrangeForPhone(input: ArrangementInput, isPreviewRequired: bool
         isBarPlayed(order, barIndex - 1) ? slots.previousLabel : undefined,
         isBarPlayed(order, barIndex + 1) ? slots.nextLabel : undefined,
       ].filter((label) => label !== undefined),
-    locateBar: (barIndex) => ({ layout: getLayout(barIndex), x: current.x, y: current.y }),
+    locateBar: (barIndex) => ({
+      layout: getLayout(barIndex),
+      x: current.x,
+      keyframes: listKeyframes(barIndex),
+    }),
   };
 }

@@ -16,7 +16,8 @@ const PREVIOUS_BAR_OPACITY = 0.85;
 /** The share of the width that the current bar takes between its neighbours. */
 const INLINE_BAR_SHARE = 0.68;
 
-const MIN_PREVIEW_ZOOM = 0.45;
+const MIN_REQUIRED_PREVIEW_ZOOM = 0.55;
+const MIN_OPTIONAL_PREVIEW_ZOOM = 0.7;
 const PREVIOUS_ROW_ZOOM = 0.6;
 
 /** The places of the bar being played and of its neighbours. A null neighbour is not shown. */
@@ -41,8 +42,9 @@ type Area = Pick<ArrangementInput, "frame" | "width" | "height"> & {
  * are shown only where they do not make it smaller.
  */
 export function getPhoneSlots(area: Area, isPreviewRequired: boolean): PhoneSlots {
-  const candidates = [getStackedSlots(area), getInlineSlots(area)];
-  if (!isPreviewRequired) candidates.splice(1, 0, getSingleSlot(area));
+  const candidates = isPreviewRequired
+    ? [getStackedSlots(area, MIN_REQUIRED_PREVIEW_ZOOM), getInlineSlots(area)]
+    : [getStackedSlots(area, MIN_OPTIONAL_PREVIEW_ZOOM), getSingleSlot(area)];
   return candidates.reduce((best, slots) => (slots.scale > best.scale ? slots : best));
 }
 
@@ -74,14 +76,14 @@ function getInlineSlots(area: Area): PhoneSlots {
 }
 
 /** The current bar at full width in the card, and its neighbours in one or two rows below it. */
-function getStackedSlots(area: Area): PhoneSlots {
+function getStackedSlots(area: Area, minPreviewZoom: number): PhoneSlots {
   const { frame, width, height } = area;
   const barWidth = width - 2 * PADDING;
   const contentHeight = height - 3 * PADDING;
   const scale = getScale(
     area,
     barWidth,
-    contentHeight / (frame.height + MIN_PREVIEW_ZOOM * frame.musicHeight),
+    contentHeight / (frame.height + minPreviewZoom * frame.musicHeight),
   );
   const musicHeight = frame.musicHeight * scale;
   const spareHeight = contentHeight - frame.height * scale;
