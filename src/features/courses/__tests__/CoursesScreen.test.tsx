@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { getCourse } from "@/content/catalog";
 import { passLessons } from "@test/passLessons";
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
@@ -54,7 +55,7 @@ test.each([
 ])("%s opens %s", async (name, expectedRoute) => {
   const { getRouteName } = await renderCourses();
 
-  await fireEvent.press(getButton(name));
+  await pressButton(name);
 
   expect(getRouteName()).toBe(expectedRoute);
 });
@@ -63,10 +64,10 @@ test("a Pro lesson opens after a purchase on the Paywall that it led to", async 
   const { services, getRouteParams } = await renderCourses({
     passedIds: getCourse("pulse").lessonIds.slice(0, 5),
   });
-  await fireEvent.press(getButton(/^Lesson 6,/));
+  await pressButton(/^Lesson 6,/);
 
   await act(async () => services.billing.grantSubscription());
-  await fireEvent.press(await screen.findByRole("button", { name: "Continue" }));
+  await pressButton("Continue");
 
   expect(getRouteParams()).toMatchObject({ lesson: { id: "pulse-06" } });
 });
@@ -74,7 +75,7 @@ test("a Pro lesson opens after a purchase on the Paywall that it led to", async 
 test("with Pro, another course expands to show its first lesson unlocked", async () => {
   await renderCourses({ isPro: true });
 
-  await fireEvent.press(getButton(/^Course 2,/));
+  await pressButton(/^Course 2,/);
 
   expect(getButton("Lesson 1, Four on the Floor, unlocked")).toBeOnTheScreen();
   expect(getButton("Lesson 2, Double Up, locked")).toBeOnTheScreen();
@@ -83,7 +84,7 @@ test("with Pro, another course expands to show its first lesson unlocked", async
 test("an expanded course collapses", async () => {
   await renderCourses();
 
-  await fireEvent.press(getButton(/^Course 1,/));
+  await pressButton(/^Course 1,/);
 
   expect(screen.queryByRole("button", { name: /^Lesson / })).toBeNull();
 });
@@ -111,7 +112,7 @@ describe("after course 1", () => {
 test("on a tablet, selecting a course replaces the lessons beside the list", async () => {
   await renderCourses({ isPro: true, window: TABLET_WINDOW });
 
-  await fireEvent.press(getButton(/^Course 2,/));
+  await pressButton(/^Course 2,/);
 
   expect(getButton(/^Lesson 1,/)).toHaveTextContent(/Four on the Floor/);
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { getLesson } from "@/content/catalog";
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 
 const BAR_DURATION_MS = 3000;
@@ -9,10 +10,6 @@ async function renderIntroduction(lessonId: string) {
   const app = await renderApp();
   await app.openScreen("Player", { lesson: getLesson(lessonId) });
   return app;
-}
-
-async function startListening() {
-  await fireEvent.press(screen.getByRole("button", { name: "Listen to the lesson" }));
 }
 
 test.each(["idea", "counting", "mistake"] as const)("the sheet shows the %s text", async (part) => {
@@ -36,7 +33,7 @@ test("a lesson without a new symbol has no symbol section", async () => {
 test("the example follows the bar that is heard", async () => {
   const { services } = await renderIntroduction("pulse-02");
 
-  await startListening();
+  await pressButton("Listen to the lesson");
   await act(async () => services.clock.advanceBy(2.5 * BAR_DURATION_MS));
 
   expect(screen.getByText("Bar 3")).toBeOnTheScreen();
@@ -44,9 +41,9 @@ test("the example follows the bar that is heard", async () => {
 
 test("closing the sheet ends the playback", async () => {
   const { services } = await renderIntroduction("pulse-02");
-  await startListening();
+  await pressButton("Listen to the lesson");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Got it" }));
+  await pressButton("Got it");
   const soundCount = services.audio.scheduledSounds.length;
   await act(async () => services.clock.advanceBy(BAR_DURATION_MS));
 

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { getLesson } from "@/content/catalog";
 import { passLessons } from "@test/passLessons";
+import { pressButton } from "@test/pressButton";
 import { renderApp, reportLayout } from "@test/renderApp";
 
 const LESSON_DURATION_MS = 25_000;
@@ -10,10 +11,6 @@ async function renderPreview(lessonId: string) {
   const app = await renderApp({ prepareStore: (store) => passLessons(store, ["pulse-01"]) });
   await app.openScreen("LessonPreview", { lessonId });
   return app;
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole("button", { name }));
 }
 
 test("a locked lesson says what opens it", async () => {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { LESSON_IDS } from "@/content/catalog";
 import { CHECK_VALIDITY_MS } from "@/domain/entitlement/entitlement";
 import { entitlementChanged } from "@/store/entitlementSlice";
 import { passLessons } from "@test/passLessons";
+import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 
 function renderHome({ passedCount = 0, isPro = false } = {}) {
@@ -11,10 +12,6 @@ function renderHome({ passedCount = 0, isPro = false } = {}) {
     isPro,
     prepareStore: (store) => passLessons(store, LESSON_IDS.slice(0, passedCount)),
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("the first launch explains how the app works", async () => {
