@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { shiftDate } from "@/domain/progress/dates";
 import { createTestRun } from "@test/records";
 
 import { launchSignedIn } from "../support/account";
@@ -13,8 +14,12 @@ function spreadOverWeeks(weeklyMinutes: number[]): number[] {
   return weeklyMinutes.flatMap((minutes) => [0, 0, 0, 0, 0, 0, minutes]);
 }
 
+function readLocalDate(page: Page) {
+  return page.evaluate(() => new Date().toLocaleDateString("en-CA"));
+}
+
 async function saveRunToday(page: Page, overrides: Parameters<typeof createTestRun>[0] = {}) {
-  const localDate = await page.evaluate(() => new Date().toLocaleDateString("en-CA"));
+  const localDate = await readLocalDate(page);
   await saveRun(
     page,
     createTestRun({ localDate, startedAt: new Date().toISOString(), ...overrides }),
@@ -33,6 +38,9 @@ scene("first use of Progress", async ({ page, capture }) => {
   await capture("progress-empty");
   await saveRunToday(page);
   await capture("progress-one-session");
+  const localDate = shiftDate(await readLocalDate(page), { weeks: -1 });
+  await saveRun(page, createTestRun({ localDate, accuracy: 0 }));
+  await capture("progress-two-sessions");
 });
 
 scene("Progress after ten weeks", async ({ page, capture }) => {

@@ -3,7 +3,7 @@ import { DateTime, type DurationLike } from "luxon";
 /** A calendar date as `YYYY-MM-DD`, without a zone. String order is date order. */
 export type LocalDate = string;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export const WEEKDAY_INITIALS = ["M", "T", "W", "T", "F", "S", "S"];
 

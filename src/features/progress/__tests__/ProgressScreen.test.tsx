@@ -2,15 +2,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { saveRun } from "@/store/runs";
 import { signInTestUser } from "@test/account";
+import { pressButton } from "@test/pressButton";
 import { createTestRun } from "@test/records";
 import { reportLayout } from "@test/renderApp";
 import { setSystemDate } from "@test/systemDate";
 
 import { renderPractice } from "./renderPractice";
-
-function pressButton(name: string | RegExp) {
-  return fireEvent.press(screen.getByRole("button", { name }));
-}
 
 describe("before the first session", () => {
   test("Start lesson 1 opens the first lesson", async () => {

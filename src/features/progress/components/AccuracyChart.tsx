@@ -7,8 +7,8 @@ import { useTheme } from "@/theme";
 import { FRAMED_CHART_PROPS, type PlotSize } from "./WeekChartFrame";
 
 const SECTION_COUNT = 2;
-/** Room for the marker of the first and the last week. */
-const SIDE_PADDING = 8;
+/** Room for a marker at an edge of the plot. */
+const MARKER_MARGIN = 8;
 
 type AccuracyChartProps = PlotSize & { weeks: readonly WeekSummary[] };
 
@@ -56,9 +56,10 @@ export function AccuracyChart({ weeks, width, height }: AccuracyChartProps) {
       dataSet={layers}
       width={width}
       height={height}
-      initialSpacing={SIDE_PADDING}
+      initialSpacing={MARKER_MARGIN}
       endSpacing={0}
-      spacing={(width - 2 * SIDE_PADDING) / (weeks.length - 1)}
+      overflowBottom={MARKER_MARGIN}
+      spacing={(width - 2 * MARKER_MARGIN) / (weeks.length - 1)}
       yAxisOffset={axis.min}
       maxValue={axis.max - axis.min}
       mostNegativeValue={0}

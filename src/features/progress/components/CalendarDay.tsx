@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text, Touchable } from "@/components/ui";
-import { getDayOfMonth, type LocalDate } from "@/domain/progress/dates";
+import { formatLongDate, getDayOfMonth, type LocalDate } from "@/domain/progress/dates";
+import { formatDuration } from "@/domain/progress/duration";
 import { type DayStatus, getDayStatus } from "@/domain/progress/streaks";
 import { type ColorName, createStylesHook, radii, sizes } from "@/theme";
-
-import { describeDay } from "./describeDay";
 
 const NUMBER_COLORS: Record<DayStatus, ColorName> = {
   noPractice: "muted",
@@ -26,6 +25,12 @@ export function DayDisc({ status, size, isToday, children }: DayDiscProps) {
       {children}
     </View>
   );
+}
+
+function describeDay(date: LocalDate, durationSec: number | undefined): string {
+  const practice = durationSec === undefined ? "no practice" : formatDuration(durationSec);
+  const suffix = getDayStatus(durationSec) === "goalReached" ? ", streak day" : "";
+  return `${formatLongDate(date)}, ${practice}${suffix}`;
 }
 
 type CalendarDayProps = {
