@@ -2,6 +2,8 @@ import { floorAccuracy } from "../grading/labels";
 import type { WeekSummary } from "./weeks";
 
 const AXIS_STEP = 10;
+/** Keeps a marker off the edges of the plot, which would clip it. */
+const AXIS_MARGIN = 1;
 /** Keeps a change of a point or two from filling the chart. */
 const MIN_AXIS_SPAN = 20;
 
@@ -22,10 +24,10 @@ export function getLatestAccuracy(weeks: readonly WeekSummary[]) {
 /** Returns limits, within 0 to 100, that enclose every accuracy. `weeks` must have one. */
 export function getAccuracyAxis(weeks: readonly WeekSummary[]): { min: number; max: number } {
   const accuracies = listAccuracies(weeks);
-  const upperLimit = (Math.floor(Math.max(...accuracies) / AXIS_STEP) + 1) * AXIS_STEP;
-  const lowerLimit = Math.floor(Math.min(...accuracies) / AXIS_STEP) * AXIS_STEP;
+  const upperLimit = Math.ceil((Math.max(...accuracies) + AXIS_MARGIN) / AXIS_STEP) * AXIS_STEP;
+  const lowerLimit = Math.floor((Math.min(...accuracies) - AXIS_MARGIN) / AXIS_STEP) * AXIS_STEP;
   const max = Math.min(100, Math.max(MIN_AXIS_SPAN, upperLimit));
-  return { min: Math.min(lowerLimit, max - MIN_AXIS_SPAN), max };
+  return { min: Math.max(0, Math.min(lowerLimit, max - MIN_AXIS_SPAN)), max };
 }
 
 /** Returns the inclusive index ranges of consecutive weeks that have an accuracy. */

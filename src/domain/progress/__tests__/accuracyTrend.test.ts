@@ -33,6 +33,7 @@ describe("getLatestAccuracy", () => {
 
 test.each([
   [[62, null, 87], { min: 60, max: 90 }],
+  [[60, 80], { min: 50, max: 90 }],
   [[84], { min: 70, max: 90 }],
   [[100], { min: 80, max: 100 }],
   [[0], { min: 0, max: 20 }],

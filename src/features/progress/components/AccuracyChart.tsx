@@ -7,7 +7,7 @@ import { useTheme } from "@/theme";
 import { FRAMED_CHART_PROPS, type PlotSize } from "./WeekChartFrame";
 
 const SECTION_COUNT = 2;
-/** Room for a marker at an edge of the plot. */
+/** Room for the marker of the first and the last week. */
 const MARKER_MARGIN = 8;
 
 type AccuracyChartProps = PlotSize & { weeks: readonly WeekSummary[] };
@@ -58,7 +58,6 @@ export function AccuracyChart({ weeks, width, height }: AccuracyChartProps) {
       height={height}
       initialSpacing={MARKER_MARGIN}
       endSpacing={0}
-      overflowBottom={MARKER_MARGIN}
       spacing={(width - 2 * MARKER_MARGIN) / (weeks.length - 1)}
       yAxisOffset={axis.min}
       maxValue={axis.max - axis.min}
