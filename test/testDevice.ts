@@ -8,6 +8,7 @@ import { syncAccount } from "@/store/synchronization";
 
 import { signInTestUser } from "./account";
 import { createFakeNetwork } from "./fakeNetwork";
+import { createNodeSqlDriver } from "./nodeSqlDriver";
 import { createTestServices, type TestServices } from "./testServices";
 
 export type TestDevice<DeviceServices extends Services = TestServices> = {
@@ -45,6 +46,11 @@ export async function launchDevice<DeviceServices extends Services>(
 
 export function launchGuestDevice(): Promise<TestDevice> {
   return launchDevice(createTestServices());
+}
+
+export function launchDeviceFromFile(databasePath: string): Promise<TestDevice> {
+  const sqlDriver = createNodeSqlDriver(databasePath);
+  return launchDevice({ ...createTestServices(), sqlDriver, openSqlDriver: async () => sqlDriver });
 }
 
 /** Pass `otherDevice` to sign in to the same account on its server. */

@@ -1,10 +1,10 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 
 import { selectUser } from "@/store/accountSlice";
-import { requestSignInCode, signIn, signOut } from "@/store/authentication";
+import { signOut } from "@/store/authentication";
 import { syncAccount } from "@/store/synchronization";
 
-import { receiveCode } from "../mailbox";
+import { signInToDevServer } from "../account";
 import { launchDevice } from "../testDevice";
 import { createTestServices } from "../testServices";
 import { createExpectedData } from "./expectedData";
@@ -52,10 +52,7 @@ export async function createSimulatedDevice(apiUrl: string, createId: () => stri
     },
     async signInAs(email: string) {
       if (device.getEmail()) await device.app.dispatch(signOut());
-      const code = await receiveCode(apiUrl, email, () =>
-        device.app.dispatch(requestSignInCode(email)),
-      );
-      await device.app.dispatch(signIn(email, code));
+      await signInToDevServer(device.app, email);
     },
   };
   return device;

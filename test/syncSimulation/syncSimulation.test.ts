@@ -1,24 +1,19 @@
-import { startDevServer } from "../devServer";
+import { setUpSuiteServer } from "../suiteServer";
 import { runSchedule } from "./schedule";
 import { deviceClockContext } from "./simulatedDevice";
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 10);
 const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => index + 1);
 
-/** Includes compiling the server without a build cache. */
-const SERVER_START_TIMEOUT_MS = 600_000;
-
 const getSystemTimeMs = Date.now;
-let server: Awaited<ReturnType<typeof startDevServer>>;
+const server = setUpSuiteServer();
 
-beforeAll(async () => {
-  server = await startDevServer();
+beforeAll(() => {
   Date.now = () => (deviceClockContext.getStore() ?? getSystemTimeMs)();
-}, SERVER_START_TIMEOUT_MS);
+});
 
-afterAll(async () => {
+afterAll(() => {
   Date.now = getSystemTimeMs;
-  await server.stop();
 });
 
 test.concurrent.each(SEEDS)(

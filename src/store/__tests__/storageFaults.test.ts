@@ -3,16 +3,15 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { signInTestUser } from "@test/account";
-import { createNodeSqlDriver } from "@test/nodeSqlDriver";
 import { createTestRun } from "@test/records";
 import {
   launchDevice,
+  launchDeviceFromFile,
   launchGuestDevice,
   launchSignedInDevice,
   syncDevices,
   type TestDevice,
 } from "@test/testDevice";
-import { createTestServices } from "@test/testServices";
 
 import { selectProgressByLesson } from "../lessonProgressSlice";
 import { saveRun, saveRunCheckpoint } from "../runs";
@@ -26,8 +25,7 @@ const directory = mkdtempSync(join(tmpdir(), "stickwise-database-"));
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function launchFromFile(fileName: string) {
-  const sqlDriver = createNodeSqlDriver(join(directory, fileName));
-  return launchDevice({ ...createTestServices(), sqlDriver, openSqlDriver: async () => sqlDriver });
+  return launchDeviceFromFile(join(directory, fileName));
 }
 
 async function summarizeStorage(device: TestDevice) {

@@ -27,7 +27,7 @@ async function saveName(text: string) {
 
 /** Presses the row, and then the sheet's button of the same name. */
 async function confirmAction(name: string) {
-  await pressButton(name);
+  await pressButton(new RegExp(name));
   await fireEvent.press(screen.getByLabelText(name));
 }
 
@@ -153,7 +153,7 @@ describe("Sign out", () => {
     await act(async () => network.setOnline(false));
     await saveName("Night owl");
 
-    await pressButton("Sign out");
+    await pressButton(/Sign out/);
 
     expect(screen.getByText("1 change not synced yet")).toBeOnTheScreen();
   });
@@ -163,7 +163,7 @@ describe("Delete account", () => {
   test("first says what is deleted and that billing continues", async () => {
     await openAccountSection();
 
-    await pressButton("Delete account");
+    await pressButton(/Delete account/);
 
     expect(screen.getByText(/grooves, lesson progress and practice history/)).toBeOnTheScreen();
     expect(screen.getByText(/keeps billing you until you cancel/)).toBeOnTheScreen();

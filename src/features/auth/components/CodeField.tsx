@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { Row, Text } from "@/components/ui";
 import { CODE_LENGTH, extractCode } from "@/domain/account/signInInput";
-import { createStylesHook, radii, useTheme } from "@/theme";
+import { applyOpacity, createStylesHook, radii, useTheme } from "@/theme";
 
 type CodeFieldProps = { code: string; isInvalid: boolean; onChange: (code: string) => void };
 
@@ -63,5 +63,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   invalid: { borderColor: colors.missed },
   // iOS sends no touches to a view with an opacity of 0.01 or less, and pasting needs a long press.
-  input: { opacity: 0.015 },
+  input: { opacity: 0.015, color: applyOpacity(colors.body, 0) },
 }));
