@@ -12,7 +12,7 @@ import type { RunResult } from "@/domain/run/result";
 export type TabParams = {
   Home: undefined;
   Courses: undefined;
-  Compose: { compositionId: string } | undefined;
+  Compose: undefined;
   Progress: undefined;
 };
 

@@ -2,7 +2,9 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "react-redux";
 
+import type { CompositionDraft } from "@/domain/composition/versions";
 import type { RunRecord } from "@/domain/progress/types";
+import { saveComposition, type SaveOutcome } from "@/store/compositionEdits";
 import { saveRun } from "@/store/runs";
 import type { AppStore } from "@/store/store";
 
@@ -14,6 +16,7 @@ type TestHandle = StandIns & {
   openScreen(name: string, params?: object): void;
   addSampleHistory(options: SampleHistoryOptions): Promise<void>;
   saveRun(record: RunRecord): Promise<void>;
+  saveComposition(draft: CompositionDraft): Promise<SaveOutcome>;
 };
 
 declare global {
@@ -36,6 +39,7 @@ export function useTestHandle(standIns: StandIns) {
       store,
       addSampleHistory: (options) => store.dispatch(addSampleHistory(options)),
       saveRun: (record) => store.dispatch(saveRun(record)),
+      saveComposition: (draft) => store.dispatch(saveComposition(draft)),
       openScreen: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
     };
   }, [navigation, standIns, store]);

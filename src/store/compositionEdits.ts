@@ -27,7 +27,7 @@ import { runOwnerTransaction, writeSyncedData } from "./ownerData";
 import type { AppThunk } from "./store";
 
 /** With `limitReached`, nothing was stored. A failed write rejects instead. */
-type SaveOutcome = "saved" | "limitReached";
+export type SaveOutcome = "saved" | "limitReached";
 
 type Transaction = {
   sql: Sql;

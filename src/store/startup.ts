@@ -5,6 +5,7 @@ import { recoverRunCheckpoints } from "@/database/runs";
 
 import { ownerChanged } from "./accountSlice";
 import { loadCompositions } from "./compositionsSlice";
+import { loadDraft } from "./editorSlice";
 import { loadEntitlement } from "./entitlementSlice";
 import { loadKitData } from "./kitSlice";
 import { loadOnboarding } from "./onboardingSlice";
@@ -27,6 +28,7 @@ export function loadCurrentOwner(): AppThunk {
       dispatch(loadSettings()),
       dispatch(loadPractice()),
       dispatch(loadCompositions()),
+      dispatch(loadDraft()),
       dispatch(loadEntitlement()),
       dispatch(loadQueueCounts()),
     ]);

@@ -12,6 +12,7 @@ import type { Services } from "@/services/services";
 
 import { accountSlice } from "./accountSlice";
 import { compositionsSlice } from "./compositionsSlice";
+import { editorSlice } from "./editorSlice";
 import { entitlementSlice } from "./entitlementSlice";
 import { historySlice } from "./historySlice";
 import { kitSlice } from "./kitSlice";
@@ -23,6 +24,7 @@ import { syncSlice } from "./syncSlice";
 const rootReducer = combineSlices(
   accountSlice,
   compositionsSlice,
+  editorSlice,
   entitlementSlice,
   historySlice,
   kitSlice,

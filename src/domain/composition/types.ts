@@ -1,7 +1,9 @@
 import type { TimeSignature } from "../lesson/meter";
 import type { DrumVoice } from "../lesson/voices";
 
-export type Resolution = "eighth" | "sixteenth" | "triplet";
+export const RESOLUTIONS = ["eighth", "sixteenth", "triplet"] as const;
+
+export type Resolution = (typeof RESOLUTIONS)[number];
 
 export type Cell = {
   /** Index from 0, across all bars. */

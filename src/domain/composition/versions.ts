@@ -1,7 +1,5 @@
+import { MAX_NAME_LENGTH } from "./name";
 import type { Composition, CompositionContent } from "./types";
-
-/** In Unicode code points. */
-export const MAX_NAME_LENGTH = 40;
 
 const COPY_SUFFIX = " copy";
 

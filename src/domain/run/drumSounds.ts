@@ -8,7 +8,7 @@ const MAX_VELOCITY = 127;
 const NORMAL_GAIN = 0.7;
 const GHOST_GAIN = 0.25;
 
-function getNoteGain(note: PlaybackNote): number {
+export function getNoteGain(note: PlaybackNote): number {
   if (note.velocity !== undefined) return note.velocity / MAX_VELOCITY;
   if (note.accent) return 1;
   return note.ghost ? GHOST_GAIN : NORMAL_GAIN;

@@ -1,5 +1,6 @@
 import { AdaptiveColumns, Screen } from "@/components/ui";
 import { LESSON_IDS } from "@/content/catalog";
+import { MyGroovesCard } from "@/features/compose";
 import { Celebration } from "@/features/courses";
 import { StreakCard, WeakestDrumCard } from "@/features/progress";
 import { selectSubscription } from "@/store/entitlementSlice";
@@ -42,6 +43,7 @@ export function HomeScreen() {
       {state.kind === "firstLaunch" && <GettingStartedCard />}
       <StreakCard />
       <WeakestDrumCard />
+      <MyGroovesCard />
     </>
   );
 

@@ -1,0 +1,100 @@
+import { memo } from "react";
+import { type AccessibilityActionEvent, View } from "react-native";
+
+import { Icon, Text, Touchable } from "@/components/ui";
+import type { GridRow } from "@/domain/composition/grid";
+import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
+import { createStylesHook, radii, spacing } from "@/theme";
+
+import type { CellActions } from "../hooks/useCellEditing";
+
+const VOICE_MARKS: Partial<Record<DrumVoice, string>> = {
+  rimshot: "RIM",
+  crossStick: "X-ST",
+  rideBell: "BELL",
+};
+
+/** Every prop is a primitive or has a stable identity, which `memo` relies on. */
+type GridCellProps = {
+  row: GridRow;
+  step: number;
+  stepLabel: string;
+  /** Undefined while the cell is off. */
+  voice: DrumVoice | undefined;
+  isAccent: boolean;
+  isShaded: boolean;
+  left: number;
+  width: number;
+  actions: CellActions;
+};
+
+function describeState({ row, voice, isAccent }: GridCellProps): string {
+  if (!voice) return "off";
+  if (voice === row[0]) return isAccent ? "accent" : "on";
+  return isAccent ? `${VOICE_LABELS[voice]}, accent` : VOICE_LABELS[voice];
+}
+
+export const GridCell = memo(function GridCell(props: GridCellProps) {
+  const { row, step, stepLabel, voice, isAccent, isShaded, left, width, actions } = props;
+  const styles = useStyles();
+  const position = { row, step };
+  const mark = voice && VOICE_MARKS[voice];
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    const pickedVoice = row.find((name) => name === nativeEvent.actionName);
+    if (pickedVoice) actions.setVoice(position, pickedVoice);
+  }
+
+  const voicePickerProps = row.length > 1 && {
+    onLongPress: () => actions.openVoicePicker(position),
+    accessibilityActions: row.map((name) => ({ name, label: VOICE_LABELS[name] })),
+    onAccessibilityAction: handleAccessibilityAction,
+  };
+
+  return (
+    <Touchable
+      aria-label={`${VOICE_LABELS[row[0]]}, ${stepLabel}: ${describeState(props)}`}
+      onPress={() => actions.cycleCell(position)}
+      style={[styles.touchTarget, { left, width }]}
+      {...voicePickerProps}
+    >
+      <View
+        style={[
+          styles.face,
+          isShaded && styles.shaded,
+          voice && styles.on,
+          isAccent && styles.accent,
+        ]}
+      >
+        {isAccent && <Icon name="chevron-forward" size={mark ? 12 : 18} color="onBrass" />}
+        {mark && (
+          <Text
+            variant="tabLabel"
+            weight="bold"
+            color={isAccent ? "onBrass" : "onPrimary"}
+            allowFontScaling={false}
+            numberOfLines={1}
+            aria-hidden
+          >
+            {mark}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  // The gap between faces is padding, so that every point of a row belongs to a cell.
+  touchTarget: { position: "absolute", top: 0, bottom: 0, padding: spacing.xxs },
+  face: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.sm + spacing.xxs,
+    backgroundColor: colors.inset,
+  },
+  shaded: { backgroundColor: colors.border },
+  on: { backgroundColor: colors.primary },
+  accent: { backgroundColor: colors.brass },
+}));
