@@ -6,7 +6,7 @@ import type { Shape, ShapeKind } from "@/domain/notation/shapes";
 
 import { parsePattern } from "./patterns";
 
-/** Lays out the last bar of `steps` at the width of a small phone, with every row below the staff. */
+/** Lays out the last bar of `steps` at a width of 320 points, with every row below the staff. */
 export function layoutSteps(steps: string, timeSig: TimeSignature = "4/4"): BarLayout {
   const pattern = parsePattern(steps, timeSig);
   const rows = { hasCounting: true, hasSticking: true, hasTimingStrip: true };

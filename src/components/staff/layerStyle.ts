@@ -8,7 +8,7 @@ const DARK_THICKENING = 0.11;
 const RING_THICKNESS = 0.13;
 const RING_DASHES = [0.36, 0.268];
 
-export type Palette = {
+type Palette = {
   colors: Colors;
   isDark: boolean;
   /** Replaces the theme's ink, for a staff on a colored ground. */

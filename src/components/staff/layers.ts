@@ -4,7 +4,7 @@ import type { Grade } from "@/domain/grading/types";
 export type Ink = Grade | "main" | "muted" | "dimmed" | "staffLine" | "timingStrip";
 
 /** `thickened` fills and strokes. `dashed` only strokes. */
-export type Paint = "filled" | "thickened" | "dashed";
+type Paint = "filled" | "thickened" | "dashed";
 
 export type Layer = { ink: Ink; paint: Paint; pathData: string };
 

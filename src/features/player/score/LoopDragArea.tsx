@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -18,9 +18,10 @@ type LoopDragAreaProps = {
 
 export function LoopDragArea({ findBarAt, onLoopChange, renderScore }: LoopDragAreaProps) {
   const [selection, setSelection] = useState<BarRange>();
+  const startBarRef = useRef<number>(undefined);
 
-  function getSelection({ x, y, translationX, translationY }: PanGestureActiveEvent) {
-    const startBar = findBarAt(x - translationX, y - translationY);
+  function getSelection({ x, y }: PanGestureActiveEvent) {
+    const startBar = startBarRef.current;
     const endBar = findBarAt(x, y);
     return startBar === undefined || endBar === undefined
       ? undefined
@@ -30,6 +31,9 @@ export function LoopDragArea({ findBarAt, onLoopChange, renderScore }: LoopDragA
   const drag = usePanGesture({
     testID: "staff-loop-drag",
     runOnJS: true,
+    onBegin: ({ x, y }) => {
+      startBarRef.current = findBarAt(x, y);
+    },
     onUpdate: (event) => setSelection(getSelection(event)),
     onDeactivate: (event) => {
       setSelection(undefined);

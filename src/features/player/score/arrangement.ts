@@ -1,6 +1,6 @@
 // An arrangement says where each bar stands at each playhead position. A position counts played
-// bars from the start of the played range, so it keeps rising when a loop wraps; its integer part is
-// the bar index. Lengths are in points.
+// bars from the start of the played range, so it keeps rising when a loop wraps. Its integer part
+// is the bar index. Lengths are in points.
 import type { BarRange } from "@/domain/lesson/types";
 import type { Frame } from "@/domain/notation/frame";
 import type { BarLayout } from "@/domain/notation/layoutBar";

@@ -20,8 +20,8 @@ const MIN_REQUIRED_PREVIEW_ZOOM = 0.55;
 const MIN_OPTIONAL_PREVIEW_ZOOM = 0.7;
 const PREVIOUS_ROW_ZOOM = 0.6;
 
-/** The places of the bar being played and of its neighbours. A null neighbour is not shown. */
-export type PhoneSlots = {
+/** The placements of the bar being played and of its neighbours. A null neighbour is not shown. */
+type PhoneSlots = {
   scale: number;
   barWidth: number;
   previewHeight: number;

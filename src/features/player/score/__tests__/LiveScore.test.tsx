@@ -1,6 +1,6 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 
@@ -147,11 +147,12 @@ test("a pause removes the cursor", async () => {
 
 test("dragging across the staff of a tablet loops those bars", async () => {
   const { onLoopChange } = await renderScore({ isTablet: true });
-  const fromBar6ToBar3 = { x: 700, y: 60, translationX: 250, translationY: -180 };
+  const fromBar6ToBar3 = [
+    { state: State.BEGAN, x: 450, y: 240 },
+    { state: State.ACTIVE, x: 700, y: 60 },
+  ];
 
-  await act(async () =>
-    fireGestureHandler(getByGestureTestId("staff-loop-drag"), [fromBar6ToBar3]),
-  );
+  await act(async () => fireGestureHandler(getByGestureTestId("staff-loop-drag"), fromBar6ToBar3));
 
   expect(onLoopChange.mock.calls).toEqual([[{ firstBar: 3, lastBar: 6 }]]);
 });
