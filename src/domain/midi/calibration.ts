@@ -1,7 +1,7 @@
 import { getQuantile } from "../statistics/quantile";
 
-export const MIN_CALIBRATION_MS = -50;
-export const MAX_CALIBRATION_MS = 500;
+const MIN_CALIBRATION_MS = -50;
+const MAX_CALIBRATION_MS = 500;
 export const CALIBRATION_HIT_COUNT = 16;
 
 /** A beat is longer than the calibration range, so each hit belongs to exactly one click. */

@@ -23,7 +23,7 @@ export type KitIdentity = { name: string; transport: MidiTransport };
 export type NoteMap = Record<number, DrumVoice>;
 
 /** The values of controller 4 at both ends of the pedal's travel. Either may be the greater. */
-export type HiHatPedalRange = { closedValue: number; openValue: number };
+type HiHatPedalRange = { closedValue: number; openValue: number };
 
 export type PresetId = "generalMidi" | "roland" | "alesis" | "yamaha";
 
