@@ -96,13 +96,13 @@ function explainFault(lesson: Lesson, result: RunResult, fault: Fault): Explanat
 function describeNextStep(action: TipAction): string {
   switch (action.type) {
     case "nextTempo":
-      return "Nothing stands out at this tempo. Take it a little faster.";
+      return "You are steady at this tempo. Take it a little faster.";
     case "nextProfile":
-      return "Nothing to fix here. See how it holds up with tighter grading.";
+      return "That was solid. See how it holds up with tighter grading.";
     case "nextLesson":
-      return "No drum or bar stands out. You are ready for something new.";
+      return "Every drum kept good time. You are ready for something new.";
     default:
-      return "No drum or bar stands out. Now play it all the way through.";
+      return "That was steady. Now play it all the way through.";
   }
 }
 

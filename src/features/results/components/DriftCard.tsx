@@ -9,8 +9,8 @@ import { applyOpacity, createStylesHook, radii, spacing, useWindowLayout } from 
 import { layoutDrift } from "../driftLayout";
 import { DriftPlot } from "./DriftPlot";
 
-const PHONE_PLOT_HEIGHT = 104;
-const TABLET_PLOT_HEIGHT = 150;
+const PLOT_HEIGHT = 104;
+const PORTRAIT_TABLET_PLOT_HEIGHT = 176;
 const MIN_BAR_LABEL_WIDTH = 22;
 
 const LEGEND = {
@@ -24,7 +24,8 @@ export const DriftCard = memo(function DriftCard({ result, timeSig, worstBar }: 
   const styles = useStyles();
   const { width, onLayout } = useMeasuredSize();
   const { counts, playedBars, options } = result;
-  const plotHeight = useWindowLayout().isTablet ? TABLET_PLOT_HEIGHT : PHONE_PLOT_HEIGHT;
+  const { isTablet, isLandscape } = useWindowLayout();
+  const plotHeight = isTablet && !isLandscape ? PORTRAIT_TABLET_PLOT_HEIGHT : PLOT_HEIGHT;
   const layout = layoutDrift(playedBars, { timeSig, profile: options.profile, width, plotHeight });
   const { bars, barWidth, unmatchedGrades } = layout;
   const hasSeveralBars = bars.length > 1;

@@ -6,6 +6,7 @@ import { PASS_ACCURACY } from "@/domain/grading/score";
 import type { RepetitionScore } from "@/domain/run/result";
 import { GOOD_REPETITION_ACCURACY } from "@/domain/run/speedBuilder";
 import { getPlayedBpm } from "@/domain/run/tempo";
+import { formatCount } from "@/domain/text/formatCount";
 import { type ColorName, createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
 const TRACK_HEIGHT = 56;
@@ -57,7 +58,7 @@ export function RepetitionsCard({
 
   return (
     <Card
-      title={`${repetitions.length} repetitions`}
+      title={formatCount(repetitions.length, "repetition")}
       titleAccessory={
         <Text variant="caption" color="muted">
           Score and BPM

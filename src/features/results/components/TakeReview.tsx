@@ -23,7 +23,7 @@ export function TakeReview({ lesson, result, worstBar }: TakeReviewProps) {
 
   return (
     <>
-      {repetitions.length > 1 && (
+      {result.options.loop && repetitions.length > 0 && (
         <RepetitionsCard
           repetitions={repetitions}
           writtenBpm={lesson.bpm}
