@@ -68,6 +68,21 @@ scene("Player when the audio fails", async ({ page, capture }) => {
   await capture("player-audio-error");
 });
 
+scene("Player when saving fails", async ({ page, capture }) => {
+  await openPlayer(page, "pulse-01");
+  await setPadPerformance(page, {});
+  await startRun(page);
+  await expect(page.getByText(/in a row/)).toBeVisible();
+  await page.evaluate(() =>
+    window.stickwiseDev.store.dispatch((_dispatch, _getState, { database }) => {
+      database.runTransaction = () => Promise.reject(new Error("The disk is full."));
+    }),
+  );
+  await getButton(page, "Close lesson").click();
+  await expect(getButton(page, "Leave without saving")).toBeVisible();
+  await capture("player-save-error");
+});
+
 scene(
   "Player counting in a slow groove with every drum and a long name",
   async ({ page, capture }) => {

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { getLesson } from "@/content/catalog";
-import { VOICE_LABELS } from "@/domain/lesson/voices";
+import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
 import type { Drill } from "@/domain/run/drill";
 import type { Performance } from "@dev/midi/performance";
 
@@ -9,6 +9,12 @@ import { getButton, openScreen } from "./app";
 import { setKitPerformance } from "./kit";
 
 const RUN_TIMEOUT_MS = 120_000;
+
+declare global {
+  interface Window {
+    tapPad(voice: DrumVoice, timestampMs: number): void;
+  }
+}
 
 /** Closes the introduction that the first opening of a lesson shows. */
 export async function closeIntroduction(page: Page) {
@@ -21,29 +27,31 @@ export async function openPlayer(page: Page, lessonId: string, drill?: Drill) {
   await closeIntroduction(page);
 }
 
-/**
- * Taps the on-screen pads in every run from now on, as `performance` says. Each touch event carries
- * its exact timestamp, as a touch screen's does, so a busy machine does not change its grade.
- */
-export async function setPadPerformance(page: Page, performance: Performance) {
+/** Defines `window.tapPad`, whose touch carries its own timestamp, as a touch screen's does. */
+export async function installTapPad(page: Page) {
   await page.evaluate((voiceLabels) => {
-    const voices = Object.keys(voiceLabels);
-    window.stickwiseDev.scriptedKit.setStrokeOutput(({ voice, timeMs }) => {
+    window.tapPad = (voice, timestampMs) => {
       const target = document.querySelector(`[aria-label="${voiceLabels[voice]} pad"]`);
       if (!target) return;
       const { x, y, width, height } = target.getBoundingClientRect();
-      const touch = new Touch({
-        identifier: voices.indexOf(voice),
-        target,
-        pageX: x + width / 2,
-        pageY: y + height / 2,
-      });
+      const identifier = Object.keys(voiceLabels).indexOf(voice);
+      const touch = new Touch({ identifier, target, pageX: x + width / 2, pageY: y + height / 2 });
       for (const [type, touches] of Object.entries({ touchstart: [touch], touchend: [] })) {
         const event = new TouchEvent(type, { bubbles: true, touches, changedTouches: [touch] });
-        target.dispatchEvent(Object.defineProperty(event, "timeStamp", { value: timeMs }));
+        target.dispatchEvent(Object.defineProperty(event, "timeStamp", { value: timestampMs }));
       }
-    });
+    };
   }, VOICE_LABELS);
+}
+
+/** Taps the pads in every run from now on. Exact timestamps keep grades stable on a busy machine. */
+export async function setPadPerformance(page: Page, performance: Performance) {
+  await installTapPad(page);
+  await page.evaluate(() =>
+    window.stickwiseDev.scriptedKit.setStrokeOutput(({ voice, timeMs }) =>
+      window.tapPad(voice, timeMs),
+    ),
+  );
   await setKitPerformance(page, performance);
 }
 

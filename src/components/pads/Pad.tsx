@@ -42,7 +42,7 @@ const SHORT_LABELS: Record<DrumVoice, string> = {
 };
 
 const FILL_OPACITY = 0.14;
-const FLASH_OPACITY = 0.55;
+const FLASH_OPACITY = 0.38;
 const MIN_LARGE_LABEL_WIDTH = 150;
 const MIN_FULL_LABEL_WIDTH = 100;
 const MIN_STACKED_HEIGHT = 72;

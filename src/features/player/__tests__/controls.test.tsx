@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { TestServices } from "@test/testServices";
+import { pressButton } from "@test/pressButton";
 
-import { BAR_MS, BEAT_MS, pressButton, renderPlayer } from "./renderPlayer";
+import { BAR_MS, BEAT_MS, renderPlayer } from "./renderPlayer";
 
 const FIRST_BAR = { firstBar: 1, lastBar: 1 };
 

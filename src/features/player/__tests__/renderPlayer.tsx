@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
+import { DateTime } from "luxon";
 import { Dimensions } from "react-native";
 
 import { getLesson } from "@/content/catalog";
@@ -11,9 +12,9 @@ import { updateSettings } from "@/store/settingsSlice";
 import type { AppStore } from "@/store/store";
 import type { PracticeSession } from "@/domain/progress/types";
 import { START_DELAY_MS } from "@/domain/run/scheduler";
+import { pressButton } from "@test/pressButton";
 import { renderApp, reportLayout } from "@test/renderApp";
 import { createTestServices, type TestServices } from "@test/testServices";
-import { DateTime } from "luxon";
 
 /** The first lessons are at 80 BPM in 4/4. */
 export const BEAT_MS = 750;
@@ -39,11 +40,6 @@ type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
 
 export async function setWindow(name: keyof typeof WINDOWS) {
   await act(async () => Dimensions.set({ window: { ...WINDOWS[name], scale: 2, fontScale: 1 } }));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(screen.getByRole("button", { name }));
-  await reportLayout();
 }
 
 export async function listSavedSessions(store: AppStore): Promise<PracticeSession[]> {
@@ -89,6 +85,7 @@ export async function renderPlayer({
   /** Presses Start, and advances to `playedMs` after the first note. */
   async function startRun(playedMs = 0) {
     await pressButton("Start");
+    await reportLayout();
     await advanceTime(LEAD_IN_MS + playedMs);
   }
 

@@ -4,15 +4,9 @@ import { AppState } from "react-native";
 import { FAKE_ROUTES } from "@dev/audioRoute/fakeAudioRoute";
 import { startApp } from "@/app/startApp";
 import type { TestServices } from "@test/testServices";
+import { pressButton } from "@test/pressButton";
 
-import {
-  BAR_MS,
-  BEAT_MS,
-  LEAD_IN_MS,
-  listSavedSessions,
-  pressButton,
-  renderPlayer,
-} from "./renderPlayer";
+import { BAR_MS, BEAT_MS, LEAD_IN_MS, listSavedSessions, renderPlayer } from "./renderPlayer";
 
 /** Six notes into lesson 1. */
 const MIDDLE_OF_BAR_2_MS = BAR_MS + 1.5 * BEAT_MS;

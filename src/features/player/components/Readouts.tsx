@@ -1,3 +1,4 @@
+import { startTransition, useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Column, Row, Text } from "@/components/ui";
@@ -12,13 +13,14 @@ import { useSnapshot } from "../hooks/useSnapshot";
 const NO_VALUE = "–";
 const MIN_SHOWN_STREAK_COUNT = 2;
 
-function useReadouts(run: Run) {
-  const accuracy = useSnapshot(run.readouts, "accuracy");
-  return {
-    accuracyText: accuracy === null ? null : formatAccuracy(accuracy),
-    streakCount: useSnapshot(run.readouts, "streakCount"),
-    lastGrade: useSnapshot(run.readouts, "lastGrade"),
-  };
+/** Updates in a transition, so that a hit's notehead is colored before any text is laid out. */
+function useReadouts({ readouts }: Run) {
+  const [{ accuracy, ...others }, setSnapshot] = useState(readouts.getSnapshot);
+  useLayoutEffect(
+    () => readouts.subscribe(() => startTransition(() => setSnapshot(readouts.getSnapshot()))),
+    [readouts],
+  );
+  return { ...others, accuracyText: accuracy === null ? null : formatAccuracy(accuracy) };
 }
 
 /** The top row of the score card on a phone in portrait. */

@@ -5,30 +5,37 @@ import { Button, Column, Row, Text } from "@/components/ui";
 import { spacing } from "@/theme";
 
 import type { Player } from "../hooks/usePlayer";
+import type { SheetName } from "../hooks/usePlayerSheets";
+
+const SHEET_BUTTONS = {
+  introduction: { icon: "bulb-outline", label: "About", accessibilityLabel: "About this lesson" },
+  options: { icon: "options-outline", label: "Options", accessibilityLabel: "Practice options" },
+  drumKey: { icon: "list", label: "Key", accessibilityLabel: "Drum key" },
+} as const;
 
 type ScoreToolbarProps = {
   player: Player;
   /** Replaces the bar number. */
   leading?: ReactNode;
-  /** More buttons. */
-  children?: ReactNode;
+  /** The sheets that get a button. */
+  sheets: SheetName[];
 };
 
-/** The top row of the score card: the bar number, the drum key and Listen. */
-export function ScoreToolbar({ player, leading, children }: ScoreToolbarProps) {
+/** The top row of the score card: the bar number, buttons that open sheets, and Listen. */
+export function ScoreToolbar({ player, leading, sheets }: ScoreToolbarProps) {
   return (
     <Row gap="lg" style={styles.toolbar}>
       <Column flex={1} align="flex-start">
         {leading ?? <BarLabel player={player} />}
       </Column>
-      {children}
-      <Button
-        variant="text"
-        icon="list"
-        label="Key"
-        accessibilityLabel="Drum key"
-        onPress={() => player.openSheet("drumKey")}
-      />
+      {sheets.map((sheet) => (
+        <Button
+          key={sheet}
+          variant="text"
+          {...SHEET_BUTTONS[sheet]}
+          onPress={() => player.openSheet(sheet)}
+        />
+      ))}
       {player.listenPlayback ? (
         <Button
           variant="text"

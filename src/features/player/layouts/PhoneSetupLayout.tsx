@@ -30,6 +30,7 @@ export function PhoneSetupLayout({ player }: { player: Player }) {
     !isPaused && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
   const toolbar = (
     <ScoreToolbar
+      sheets={["drumKey"]}
       player={player}
       leading={isPaused ? <PausedReadout run={player.run} /> : undefined}
     />

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Button, Column, Row } from "@/components/ui";
+import { Column, Row } from "@/components/ui";
 import { useWindowLayout } from "@/theme";
 
 import { BarProgress } from "../components/BarProgress";
@@ -27,24 +27,8 @@ export function TabletLayout({ player }: { player: Player }) {
     <ScoreToolbar
       player={player}
       leading={player.isLooping ? <RepetitionStatus player={player} /> : undefined}
-    >
-      {lesson.courseId !== undefined && (
-        <Button
-          variant="text"
-          icon="bulb-outline"
-          label="About"
-          accessibilityLabel="About this lesson"
-          onPress={() => player.openSheet("introduction")}
-        />
-      )}
-      <Button
-        variant="text"
-        icon="options-outline"
-        label="Options"
-        accessibilityLabel="Practice options"
-        onPress={() => player.openSheet("options")}
-      />
-    </ScoreToolbar>
+      sheets={lesson.courseId ? ["introduction", "options", "drumKey"] : ["options", "drumKey"]}
+    />
   );
 
   return (
