@@ -1,5 +1,5 @@
-// Writes a small device database through the app's own thunks, for the upgrade tests of later releases.
-// Usage: npx tsx scripts/writeDeviceFixture.ts test/fixtures/device-<version>.db
+// Writes a small device database through the app's thunks, for later releases' upgrade tests.
+// Usage: npm run generate:device-fixture -- test/fixtures/device-<version>.db
 import { updateDisplayName } from "@/store/accountManagement";
 import { purchasePlan } from "@/store/billing";
 import {

@@ -16,7 +16,7 @@ export function requestSignInCode(email: string): AppThunk<Promise<ApiTypes["Cod
   return (_dispatch, _getState, { services }) => createApiClient(services).requestCode({ email });
 }
 
-/** Exchanges `code` for a token, makes the account the current owner and merges the guest into it. */
+/** Exchanges `code` for a token, and merges the guest into the account, the new current owner. */
 export function signIn(email: string, code: string): AppThunk<Promise<ApiTypes["User"]>> {
   return async (
     dispatch,
@@ -44,7 +44,7 @@ export function signIn(email: string, code: string): AppThunk<Promise<ApiTypes["
   };
 }
 
-/** Works offline. The account's data and queued writes stay on the device until it signs in again. */
+/** Works offline. The account's data and queue stay on the device for its next sign-in. */
 export function signOut(): AppThunk {
   return (dispatch, _getState, { services, database, enqueueAccountChange }) =>
     enqueueAccountChange(async () => {
@@ -59,7 +59,7 @@ export function signOut(): AppThunk {
     });
 }
 
-/** Runs `task` with the current owner's token. A 401 expires the session and keeps the local data. */
+/** Runs `task` with the current owner's token. A 401 expires the session and keeps local data. */
 export function runAuthenticated<Result>(
   task: (session: AuthSession) => Promise<Result>,
 ): AppThunk<Promise<Result>> {

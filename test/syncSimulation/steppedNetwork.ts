@@ -15,8 +15,6 @@ type Exchange = {
 /** What happens to the request, or to the response if the server already has the request. */
 export type Delivery = "deliver" | "lose" | "corrupt";
 
-export type SteppedNetwork = ReturnType<typeof createSteppedNetwork>;
-
 /** Holds each sync request until the schedule moves it, so that a seed fixes the interleaving. */
 export function createSteppedNetwork() {
   const transport = createTransport("http");

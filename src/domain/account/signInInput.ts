@@ -4,7 +4,7 @@ export function normalizeEmail(text: string): string {
   return text.trim().toLowerCase();
 }
 
-/** Returns a message for a normalized `email` that cannot be an address. The server has the last word. */
+/** Returns the user's message if the normalized `email` cannot be an address. */
 export function getEmailError(email: string): string | undefined {
   if (email === "") return "Enter your email address.";
   if (/\s/.test(email)) return "An email address can’t contain spaces.";

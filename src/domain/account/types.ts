@@ -1,6 +1,6 @@
 import type { AccountSettings } from "../settings/settings";
 
-/** Owner of the records written while nobody is signed in. Every other record belongs to a user id. */
+/** Owner of the records written while nobody is signed in. */
 export const GUEST_OWNER_ID = "guest";
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;

@@ -27,7 +27,7 @@ export function ProfileItem({ user }: { user: User }) {
         </Column>
         <Column flex={1}>
           <Text variant="titleSmall">{title}</Text>
-          <Text variant="bodySmall" color="muted">
+          <Text variant="bodySmall" color="muted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
         </Column>

@@ -29,7 +29,7 @@ const INTRODUCTIONS: Record<SignInReason | "default", Introduction> = {
   expired: {
     title: "Sign in again",
     message:
-      "Your sign-in expired, or the account was deleted elsewhere. Everything on this device is still here.",
+      "Your sign-in expired, or the account was deleted elsewhere. Your practice is still on this device.",
   },
 };
 
@@ -65,7 +65,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
     <SignInLayout stepNumber={1} title={title} message={message}>
       <TextField
         label="Email address"
-        hint="No password: we’ll email you a six-digit code."
+        hint="No password: we’ll email you a code."
         error={isAddressRefused ? describeFailure(request.error) : inputError}
         placeholder="drummer@example.com"
         autoFocus
