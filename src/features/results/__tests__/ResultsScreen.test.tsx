@@ -34,6 +34,8 @@ function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
+// The list of repetitions renders on a timer, which would otherwise fire outside `act`.
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe("the score", () => {
@@ -250,8 +252,6 @@ describe("the review", () => {
   });
 
   test("a repetition shows its accuracy and tempo, and opens in the review", async () => {
-    // The list schedules a render on a timer, which would otherwise fire outside `act`.
-    jest.useFakeTimers();
     const options = { isSpeedBuilderOn: true, tempoPct: 70, loop: { firstBar: 2, lastBar: 2 } };
     await openResults({ setup: { options, durationMs: 24_000 } });
 
