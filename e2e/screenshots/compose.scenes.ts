@@ -76,8 +76,22 @@ scene("Compose sheets", async ({ page, capture }) => {
   await capture("compose-bar");
 
   await getButton(page, "Close").click();
+  await getButton(page, "New groove").click();
+  await getButton(page, "Empty grid").click();
+  await capture("compose-discard-changes");
+
+  await getButton(page, "Keep them").click();
+  await getButton(page, "Close").click();
   await saveNewGroove(page, `${LONG_NAME}, part two`);
   await capture("compose-name-error");
+
+  await page.getByRole("textbox", { name: "Groove name" }).fill(LONG_NAME);
+  await getButton(page, "Save groove").click();
+  await getCell(page, "Crash, bar 1, count 1").click();
+  await capture("compose-long-name");
+
+  await getButton(page, "My Grooves").click();
+  await capture("grooves-unsaved-changes");
 });
 
 scene("Compose signed out", async ({ page, capture }) => {

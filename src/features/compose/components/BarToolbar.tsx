@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { ScrollView, type ScrollViewInstance, View } from "react-native";
 
-import { Icon, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { Icon, IconButton, Row, Text, Touchable, useMeasuredSize } from "@/components/ui";
 import { changeFormat } from "@/domain/composition/edits";
 import { listBarNumbers, MAX_BAR_COUNT } from "@/domain/composition/grid";
 import { editDraft, redoDraftEdit, selectEditHistory, undoDraftEdit } from "@/store/editorSlice";
@@ -31,11 +31,12 @@ export function BarToolbar({
   const dispatch = useAppDispatch();
   const { undoStack, redoStack } = useAppSelector(selectEditHistory);
   const barsRef = useRef<ScrollViewInstance>(null);
+  const { width: viewportWidth, onLayout } = useMeasuredSize();
 
-  // Keeps the selected bar in view, with the bar before it.
   useEffect(() => {
-    barsRef.current?.scrollTo({ x: Math.max(0, selectedBar - 2) * sizes.touchTarget });
-  }, [selectedBar]);
+    const centeredX = (selectedBar - 0.5) * sizes.touchTarget - viewportWidth / 2;
+    if (viewportWidth > 0) barsRef.current?.scrollTo({ x: Math.max(0, centeredX) });
+  }, [selectedBar, viewportWidth]);
 
   function addBar() {
     dispatch(editDraft((content) => changeFormat(content, { bars: barCount + 1 })));
@@ -47,7 +48,12 @@ export function BarToolbar({
       <Text variant="overline" color="muted" aria-hidden style={styles.label}>
         Bar
       </Text>
-      <ScrollView ref={barsRef} horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={barsRef}
+        onLayout={onLayout}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+      >
         <Row role="radiogroup" aria-label="Bar to edit">
           {listBarNumbers(barCount).map((bar) => (
             <Touchable

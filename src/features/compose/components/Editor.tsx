@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 
 import { convertToLesson, convertToPattern } from "@/domain/composition/conversion";
-import { getBarsPerPage, listPageBars, type PageStepCount } from "@/domain/composition/grid";
+import { getBarsPerPage, type PageStepCount } from "@/domain/composition/grid";
 import { useStackNavigation } from "@/routes";
 import {
   saveDraft,
@@ -52,10 +52,10 @@ export function Editor({ pageStepCount, onPageStepCountChange }: EditorProps) {
 
   const pattern = useMemo(() => convertToPattern(content), [content]);
   const playback = useLoopPlayback(pattern);
-  const { selectedBar, scrollRequest, selectBar, showBar } = useBarSelection(content.bars);
+  const { selectedBar, pageBars, scrollRequest, selectBar, selectBarOnPage, showBar } =
+    useBarSelection(content.bars, getBarsPerPage(content, pageStepCount));
   const editing = useCellEditing(selectBar);
   const save = useLimitedSave();
-  const pageBars = listPageBars(selectedBar, getBarsPerPage(content, pageStepCount), content.bars);
   const hasNotes = content.cells.length > 0;
 
   function requestSave() {
@@ -77,6 +77,7 @@ export function Editor({ pageStepCount, onPageStepCountChange }: EditorProps) {
   return (
     <>
       <EditorLayout
+        pageStepCount={pageStepCount}
         header={
           <EditorHeader isCompact={isCompact} onNewGroove={() => setSheetName("newGroove")} />
         }
@@ -114,6 +115,7 @@ export function Editor({ pageStepCount, onPageStepCountChange }: EditorProps) {
             content={content}
             bars={pageBars}
             scrollRequest={scrollRequest}
+            onScrolledToBar={selectBarOnPage}
             playheadTick={playback.playheadTick}
             actions={editing.actions}
           />

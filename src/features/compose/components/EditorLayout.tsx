@@ -2,32 +2,35 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card, Column, Row, Screen } from "@/components/ui";
+import type { PageStepCount } from "@/domain/composition/grid";
 import { spacing, useWindowLayout } from "@/theme";
+
+import { MIN_WIDE_TABLET_WIDTH } from "../grid/GridPage";
 
 /** In a lower window, the controls shrink to leave their height to the grid. */
 const MIN_REGULAR_HEIGHT = 700;
 
-/** From this width, a tablet has two rows of controls instead of four. */
-const MIN_WIDE_WIDTH = 960;
+/** From this height, a tablet has room for a second line of the staff. */
+const MIN_TALL_HEIGHT = 1100;
 
-const STAFF_HEIGHTS = { compact: 80, phone: 100, tablet: 128 };
+const STAFF_HEIGHTS = { compact: 80, phone: 100, tablet: 128, twoLines: 272 };
 
 export function useIsCompact(): boolean {
   return useWindowLayout().height < MIN_REGULAR_HEIGHT;
 }
 
-type EditorParts = Record<
+type EditorLayoutProps = Record<
   "header" | "notice" | "settings" | "staff" | "toolbar" | "grid" | "transport",
   ReactNode
->;
+> & { pageStepCount: PageStepCount };
 
 /** Arranges the parts of the editor for the window. The grid takes all the remaining space. */
-export function EditorLayout(parts: EditorParts) {
+export function EditorLayout(props: EditorLayoutProps) {
   const { isTablet, isLandscape } = useWindowLayout();
   const PhoneLayout = isLandscape ? LandscapeLayout : PortraitLayout;
   return (
     <Screen isScrollable={false}>
-      {isTablet ? <TabletLayout {...parts} /> : <PhoneLayout {...parts} />}
+      {isTablet ? <TabletLayout {...props} /> : <PhoneLayout {...props} />}
     </Screen>
   );
 }
@@ -40,7 +43,7 @@ function PortraitLayout({
   toolbar,
   grid,
   transport,
-}: EditorParts) {
+}: EditorLayoutProps) {
   const staffHeight = useIsCompact() ? STAFF_HEIGHTS.compact : STAFF_HEIGHTS.phone;
   return (
     <Column flex={1} gap="xxs" style={styles.phone}>
@@ -67,7 +70,7 @@ function LandscapeLayout({
   toolbar,
   grid,
   transport,
-}: EditorParts) {
+}: EditorLayoutProps) {
   return (
     <Row flex={1} gap="md" align="stretch" style={styles.phone}>
       <Column flex={3} gap="xxs">
@@ -87,9 +90,18 @@ function LandscapeLayout({
   );
 }
 
-function TabletLayout({ header, notice, settings, staff, toolbar, grid, transport }: EditorParts) {
-  const isWide = useWindowLayout().width >= MIN_WIDE_WIDTH;
-  const staffHeight = useIsCompact() ? STAFF_HEIGHTS.compact : STAFF_HEIGHTS.tablet;
+/** The staff gives up height when the grid needs a second line of cells. */
+function getTabletStaffHeight(windowHeight: number, isGridWrapped: boolean): number {
+  const { compact, tablet, twoLines } = STAFF_HEIGHTS;
+  if (windowHeight >= MIN_TALL_HEIGHT) return isGridWrapped ? tablet : twoLines;
+  return isGridWrapped || windowHeight < MIN_REGULAR_HEIGHT ? compact : tablet;
+}
+
+function TabletLayout({ pageStepCount, ...parts }: EditorLayoutProps) {
+  const { header, notice, settings, staff, toolbar, grid, transport } = parts;
+  const { width, height } = useWindowLayout();
+  const isWide = width >= MIN_WIDE_TABLET_WIDTH;
+  const staffHeight = getTabletStaffHeight(height, !isWide && pageStepCount === 32);
   return (
     <Column flex={1} gap="sm" style={styles.tablet}>
       <Row gap="xl">

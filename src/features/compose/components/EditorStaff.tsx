@@ -1,16 +1,13 @@
 import { View } from "react-native";
 
-import { Row, Text, useMeasuredSize } from "@/components/ui";
-import { listPageBars } from "@/domain/composition/grid";
+import { Column, Row, Text, useMeasuredSize } from "@/components/ui";
 import type { Pattern } from "@/domain/lesson/types";
 import { getBar, splitIntoBars } from "@/domain/notation/bars";
 import { createStylesHook, radii, spacing } from "@/theme";
 
 import type { PlayheadTick } from "../hooks/useLoopPlayback";
 import { EditorStaffBar } from "./EditorStaffBar";
-
-const MIN_BAR_WIDTH = 260;
-const MAX_BAR_WIDTH = 560;
+import { layoutStaff } from "./staffLayout";
 
 type EditorStaffProps = {
   pattern: Pattern;
@@ -24,38 +21,40 @@ export function EditorStaff({ pattern, currentBar, playheadTick }: EditorStaffPr
   const styles = useStyles();
   const { width, height, onLayout } = useMeasuredSize();
   const bars = splitIntoBars(pattern);
-  const barsPerLine = Math.min(pattern.bars, Math.max(1, Math.floor(width / MIN_BAR_WIDTH)));
-  const barNumbers = height > 0 ? listPageBars(currentBar, barsPerLine, pattern.bars) : [];
+  const { lines, barWidth, lineHeight } = layoutStaff(currentBar, pattern.bars, { width, height });
+  const hasNeighbors = lines.flat().length > 1;
+
+  function renderBar(barNumber: number, indexInLine: number) {
+    return (
+      <View key={barNumber} style={hasNeighbors && barNumber === currentBar && styles.current}>
+        <EditorStaffBar
+          bar={getBar(bars, barNumber)}
+          width={barWidth}
+          height={lineHeight}
+          hasClef={indexInLine === 0}
+          playheadTick={playheadTick}
+        />
+        {pattern.bars > 1 && (
+          <Text variant="tabLabel" color="muted" aria-hidden style={styles.barNumber}>
+            {barNumber}
+          </Text>
+        )}
+      </View>
+    );
+  }
 
   return (
-    <Row
-      justify={barsPerLine === 1 ? "center" : "flex-start"}
-      onLayout={onLayout}
-      style={styles.line}
-    >
-      {barNumbers.map((barNumber, index) => (
-        <View key={barNumber} style={barsPerLine > 1 && barNumber === currentBar && styles.current}>
-          <EditorStaffBar
-            bar={getBar(bars, barNumber)}
-            width={Math.min(MAX_BAR_WIDTH, width / barsPerLine)}
-            height={height}
-            hasClef={index === 0}
-            playheadTick={playheadTick}
-          />
-          {pattern.bars > 1 && (
-            <Text variant="tabLabel" color="muted" aria-hidden style={styles.barNumber}>
-              {barNumber}
-            </Text>
-          )}
-        </View>
-      ))}
-    </Row>
+    <Column align="center" justify="center" onLayout={onLayout} style={styles.area}>
+      <View>
+        {width > 0 && lines.map((line, index) => <Row key={index}>{line.map(renderBar)}</Row>)}
+      </View>
+    </Column>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   // Out of the flow, so that the drawn bars never determine the measured size.
-  line: {
+  area: {
     position: "absolute",
     top: spacing.xs,
     bottom: spacing.xs,
@@ -63,5 +62,5 @@ const useStyles = createStylesHook((colors) => ({
     right: spacing.md,
   },
   current: { borderRadius: radii.sm, backgroundColor: colors.inset },
-  barNumber: { position: "absolute", top: spacing.xxs, left: spacing.xs },
+  barNumber: { position: "absolute", bottom: 0, left: spacing.xs },
 }));

@@ -1,22 +1,23 @@
 import { StyleSheet } from "react-native";
 
 import { Button, Row, Text } from "@/components/ui";
-import { spacing } from "@/theme";
+import { spacing, useWindowLayout } from "@/theme";
 
 type EmptyGridHintProps = { isCompact: boolean; onShowStarters: () => void };
 
 /** Takes the staff's position until the first note is written. */
 export function EmptyGridHint({ isCompact, onShowStarters }: EmptyGridHintProps) {
+  const variant = useWindowLayout().isTablet ? "bodyLarge" : "caption";
   return (
     <Row flex={1} gap="md" justify="center" style={styles.hint}>
       <Text
-        variant="caption"
+        variant={variant}
         color="muted"
         numberOfLines={4}
         adjustsFontSizeToFit
         style={styles.text}
       >
-        <Text variant="caption" weight="semibold">
+        <Text variant={variant} weight="semibold">
           Tap a cell
         </Text>{" "}
         for a note, again for an accent.

@@ -1,18 +1,24 @@
 import { memo } from "react";
 import { type AccessibilityActionEvent, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
 
-import { Icon, Text, Touchable } from "@/components/ui";
+import { Text } from "@/components/ui";
 import type { GridRow } from "@/domain/composition/grid";
 import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
 import { createStylesHook, radii, spacing } from "@/theme";
 
 import type { CellActions } from "../hooks/useCellEditing";
 
+const ACCENT_MARK = ">";
+
 const VOICE_MARKS: Partial<Record<DrumVoice, string>> = {
   rimshot: "RIM",
   crossStick: "X-ST",
   rideBell: "BELL",
 };
+
+/** A narrower cell shows only the first letter of its mark. */
+const MIN_FULL_MARK_WIDTH = 36;
 
 /** Every prop is a primitive or has a stable identity, which `memo` relies on. */
 type GridCellProps = {
@@ -38,7 +44,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
   const { row, step, stepLabel, voice, isAccent, isShaded, left, width, actions } = props;
   const styles = useStyles();
   const position = { row, step };
-  const mark = voice && VOICE_MARKS[voice];
+  const fullMark = voice && VOICE_MARKS[voice];
+  const mark = width < MIN_FULL_MARK_WIDTH ? fullMark?.charAt(0) : fullMark;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const pickedVoice = row.find((name) => name === nativeEvent.actionName);
@@ -52,13 +59,15 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
   };
 
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={`${VOICE_LABELS[row[0]]}, ${stepLabel}: ${describeState(props)}`}
       onPress={() => actions.cycleCell(position)}
-      style={[styles.touchTarget, { left, width }]}
+      style={({ pressed }) => [styles.touchTarget, { left, width }, pressed && styles.pressed]}
       {...voicePickerProps}
     >
       <View
+        aria-hidden
         style={[
           styles.face,
           isShaded && styles.shaded,
@@ -66,7 +75,17 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
           isAccent && styles.accent,
         ]}
       >
-        {isAccent && <Icon name="chevron-forward" size={mark ? 12 : 18} color="onBrass" />}
+        {isAccent && (
+          <Text
+            variant={mark ? "tabLabel" : "title"}
+            weight="bold"
+            color="onBrass"
+            allowFontScaling={false}
+            style={mark && styles.accentOverMark}
+          >
+            {ACCENT_MARK}
+          </Text>
+        )}
         {mark && (
           <Text
             variant="tabLabel"
@@ -74,19 +93,19 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
             color={isAccent ? "onBrass" : "onPrimary"}
             allowFontScaling={false}
             numberOfLines={1}
-            aria-hidden
           >
             {mark}
           </Text>
         )}
       </View>
-    </Touchable>
+    </Pressable>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
   // The gap between faces is padding, so that every point of a row belongs to a cell.
   touchTarget: { position: "absolute", top: 0, bottom: 0, padding: spacing.xxs },
+  pressed: { padding: spacing.xs },
   face: {
     flex: 1,
     alignItems: "center",
@@ -97,4 +116,5 @@ const useStyles = createStylesHook((colors) => ({
   shaded: { backgroundColor: colors.border },
   on: { backgroundColor: colors.primary },
   accent: { backgroundColor: colors.brass },
+  accentOverMark: { marginBottom: -spacing.xs },
 }));

@@ -1,13 +1,13 @@
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { applyOpacity, createStylesHook, radii } from "@/theme";
+import { createStylesHook, radii } from "@/theme";
 
 import type { PlayheadTick } from "../hooks/useLoopPlayback";
 import type { GridLayout } from "./gridLayout";
 
 type GridPlayheadProps = { layout: GridLayout; ticksPerStep: number; tick: PlayheadTick };
 
-/** A frame over the column being heard. It is hidden while that column is on another page. */
+/** A band behind the column being heard. It is hidden while that column is on another page. */
 export function GridPlayhead({ layout, ticksPerStep, tick }: GridPlayheadProps) {
   const styles = useStyles();
   const { columns, columnWidth } = layout;
@@ -31,10 +31,7 @@ const useStyles = createStylesHook((colors) => ({
     top: 0,
     bottom: 0,
     left: 0,
-    borderWidth: 2,
     borderRadius: radii.md,
-    borderColor: colors.brass,
-    backgroundColor: applyOpacity(colors.brass, 0.16),
-    pointerEvents: "none",
+    backgroundColor: colors.brass,
   },
 }));

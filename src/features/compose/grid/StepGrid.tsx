@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { Card, Column, Row, Text, useMeasuredSize } from "@/components/ui";
 import { GRID_ROWS, locateStep, TICKS_PER_STEP } from "@/domain/composition/grid";
@@ -38,9 +39,13 @@ export type StepGridProps = {
   bars: number[];
   /** Cells grow from this size to fill the grid. When they do not fit, the grid scrolls. */
   minCellSize: number;
+  /** Extends the card to the right edge of the screen, which shows that the cells go on. */
+  isOpenEnded: boolean;
   scrollRequest: ScrollRequest;
   playheadTick: PlayheadTick;
   actions: CellActions;
+  /** Receives the index in `bars` of the bar in the middle of the viewport. */
+  onScrolledToBar: (barIndex: number) => void;
 };
 
 /** Cells that scroll both ways, between pinned row labels and pinned counts. */
@@ -48,21 +53,28 @@ export function StepGrid({
   content,
   bars,
   minCellSize,
+  isOpenEnded,
   scrollRequest,
   playheadTick,
   actions,
+  onScrolledToBar,
 }: StepGridProps) {
   const { height: viewportHeight, onLayout: onRowsLayout } = useMeasuredSize();
   const { width: viewportWidth, onLayout: onColumnsLayout } = useMeasuredSize();
   const rowsRef = useRef<ScrollViewInstance>(null);
   const columnsRef = useAnimatedRef<Animated.ScrollView>();
   const scrollX = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
   const rowHeight = Math.max(minCellSize, (viewportHeight - END_PADDING) / GRID_ROWS.length);
   const layout = layoutGrid(content, bars, {
     viewportWidth: viewportWidth - END_PADDING,
     minColumnWidth: minCellSize,
+  });
+
+  const barWidth = layout.width / bars.length;
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollX.set(contentOffset.x);
+    scheduleOnRN(onScrolledToBar, Math.floor((contentOffset.x + viewportWidth / 2) / barWidth));
   });
 
   // Where not every row fits, the kick and the snare matter more than the cymbals.
@@ -79,7 +91,12 @@ export function StepGrid({
   }, [columnsRef, scrollRequest, requestedScrollX]);
 
   return (
-    <Card isFlush role="group" aria-label="Step grid" style={styles.card}>
+    <Card
+      isFlush
+      role="group"
+      aria-label="Step grid"
+      style={[styles.card, isOpenEnded && styles.openEnded]}
+    >
       <CountRow format={content} layout={layout} viewportWidth={viewportWidth} scrollX={scrollX} />
       <ScrollView
         ref={rowsRef}
@@ -108,12 +125,12 @@ export function StepGrid({
             contentContainerStyle={styles.columns}
           >
             <View>
-              <CellRows content={content} layout={layout} rowHeight={rowHeight} actions={actions} />
               <GridPlayhead
                 layout={layout}
                 ticksPerStep={TICKS_PER_STEP[content.resolution]}
                 tick={playheadTick}
               />
+              <CellRows content={content} layout={layout} rowHeight={rowHeight} actions={actions} />
             </View>
           </Animated.ScrollView>
         </Row>
@@ -124,6 +141,12 @@ export function StepGrid({
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
+  openEnded: {
+    marginRight: -spacing.lg,
+    borderRightWidth: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   rows: { paddingBottom: END_PADDING },
   labels: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   columnsViewport: { flex: 1 },

@@ -3,7 +3,7 @@ import { type BarFormat, getStepsPerBar, getStepsPerBeat } from "@/domain/compos
 /** Extra space between two beats, in points. */
 const BEAT_GAP = 4;
 
-export type GridColumn = {
+type GridColumn = {
   step: number;
   /** Distance from the left edge of the first column, in points. */
   left: number;

@@ -32,7 +32,7 @@ export function GrooveList({
   onShowActions,
   onKeepVersion,
 }: GrooveListProps) {
-  const { hasTwoColumns } = useWindowLayout();
+  const columnCount = useWindowLayout().hasTwoColumns ? 2 : 1;
 
   function renderEntry({ item }: { item: ListEntry }) {
     return (
@@ -55,8 +55,10 @@ export function GrooveList({
   return (
     <View style={styles.list}>
       <FlashList
+        // The list would otherwise keep the row heights of the previous column count.
+        key={columnCount}
         data={entries}
-        numColumns={hasTwoColumns ? 2 : 1}
+        numColumns={columnCount}
         keyExtractor={(entry) =>
           isLosingVersion(entry) ? `conflict:${entry.conflictId}` : entry.id
         }
