@@ -2,7 +2,7 @@ import { createEmitter } from "@/domain/events/emitter";
 import type { SampleName, ScheduledSound } from "@/domain/run/ports";
 import type { AudioEngine } from "@/services/audio/audioEngine";
 
-export type FakeAudioEngine = AudioEngine & {
+type FakeAudioEngine = AudioEngine & {
   /** Every sound scheduled while running, cancelled ones included. */
   scheduledSounds: ScheduledSound[];
   playedSamples: SampleName[];

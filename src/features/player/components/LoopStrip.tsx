@@ -125,7 +125,7 @@ export function LoopStrip({ player }: { player: Player }) {
  * Selects a loop without dragging: a first tap loops one bar, a tap on another bar extends the
  * loop to it, and a second tap on the same bar clears it.
  */
-export function getLoopAfterTap(loop: BarRange | undefined, bar: number): BarRange | undefined {
+function getLoopAfterTap(loop: BarRange | undefined, bar: number): BarRange | undefined {
   if (!loop || loop.firstBar !== loop.lastBar) return createBarRange(bar, bar);
   return loop.firstBar === bar ? undefined : createBarRange(loop.firstBar, bar);
 }
