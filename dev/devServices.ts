@@ -45,6 +45,7 @@ export function createDevServices() {
           tokenStore: createBrowserTokenStore(),
           network: createBrowserNetwork(),
           fileSharer: createBrowserFileSharer(),
+          setNativeAppearance: () => {},
         }
       : { ...createDeviceServices(apiUrl), billing: standIns.billing };
   return { services, standIns };

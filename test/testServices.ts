@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { Appearance } from "@/domain/settings/settings";
 import { createFakeBilling } from "@dev/billing/fakeBilling";
 import { createKitStandIns } from "@dev/kitStandIns";
 
@@ -28,5 +29,6 @@ export function createTestServices() {
     tokenStore: createFakeTokenStore(),
     network: createFakeNetwork(),
     fileSharer: createFakeFileSharer(),
+    setNativeAppearance: (_appearance: Appearance) => {},
   };
 }

@@ -7,7 +7,7 @@ import { Provider as StoreProvider } from "react-redux";
 
 import { Navigation } from "@/navigation/Navigation";
 import type { Services } from "@/services/services";
-import { ServicesContext } from "@/services/ServicesContext";
+import { ServicesContext, useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settingsSlice";
 import type { AppStore } from "@/store/store";
@@ -65,6 +65,9 @@ function Startup({ loadStore, children }: Omit<AppProps, "services">) {
 function ThemedScreens({ children }: { children?: ReactNode }) {
   const systemScheme = useSystemScheme();
   const appearance = useAppSelector((state) => selectSettings(state).appearance);
+  const { setNativeAppearance } = useServices();
+  useEffect(() => setNativeAppearance(appearance), [appearance, setNativeAppearance]);
+
   return (
     <ThemeProvider scheme={appearance === "system" ? systemScheme : appearance}>
       <ErrorBoundary>

@@ -14,6 +14,7 @@ import { PlayerScreen } from "@/features/player";
 import { ResultsScreen } from "@/features/results";
 import { LicencesScreen, SettingsScreen } from "@/features/settings";
 import type { StackParams } from "@/routes";
+import { useTheme } from "@/theme";
 
 import { Tabs } from "./Tabs";
 
@@ -21,19 +22,30 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 /** A tap on a pad at the screen's edge must not start a swipe back. */
 const PAD_SCREEN_OPTIONS = { gestureEnabled: false };
+const DARK_SCREEN_OPTIONS = { statusBarStyle: "light" } as const;
 
 export function RootStack({ initialRouteName }: { initialRouteName: keyof StackParams }) {
+  const { scheme } = useTheme();
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        // iOS takes the style from the top screen's view controller, and ignores `<StatusBar>`.
+        statusBarStyle: scheme === "dark" ? "light" : "dark",
+      }}
     >
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} options={DARK_SCREEN_OPTIONS} />
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
       <Stack.Screen name="LessonPreview" component={LessonPreviewScreen} />
-      <Stack.Screen name="Player" component={PlayerScreen} options={PAD_SCREEN_OPTIONS} />
+      <Stack.Screen
+        name="Player"
+        component={PlayerScreen}
+        options={{ ...PAD_SCREEN_OPTIONS, ...DARK_SCREEN_OPTIONS }}
+      />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="KitConnect" component={KitConnectScreen} />
       <Stack.Screen name="SavedKits" component={SavedKitsScreen} />

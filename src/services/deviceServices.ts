@@ -11,6 +11,7 @@ import { createDeviceFileSharer } from "./fileSharer";
 import { createBluetoothMidiInput } from "./midi/bluetoothMidiInput";
 import { createKitConnection } from "./midi/kitConnection";
 import { createSystemMidiInput } from "./midi/systemMidiInput";
+import { setNativeAppearance } from "./nativeAppearance";
 import { createDeviceNetwork } from "./network";
 import type { Services } from "./services";
 import { openDeviceSqlDriver } from "./sqlite";
@@ -33,5 +34,6 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: createDeviceTokenStore(),
     network: createDeviceNetwork(apiUrl),
     fileSharer: createDeviceFileSharer(),
+    setNativeAppearance,
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from "@/domain/run/ports";
 import type { Run, RunConfig } from "@/domain/run/types";
+import type { Appearance } from "@/domain/settings/settings";
 
 import type { AudioEngine } from "./audio/audioEngine";
 import type { AudioRouteMonitor } from "./audioRoute/audioRoute";
@@ -26,4 +27,6 @@ export type Services = {
   tokenStore: TokenStore;
   network: Network;
   fileSharer: FileSharer;
+  /** Sets the color scheme of what the system draws, such as the keyboard and the share sheet. */
+  setNativeAppearance: (appearance: Appearance) => void;
 };
