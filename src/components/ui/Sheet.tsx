@@ -13,6 +13,7 @@ import { createStylesHook, motion, radii, sizes, spacing, useWindowLayout } from
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { Text } from "./Text";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
 
 type SheetProps = {
   isVisible: boolean;
@@ -46,7 +47,9 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
 function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, "isVisible">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isLandscape } = useWindowLayout();
+  // A phone in landscape has about 180 points above its keyboard, and the field needs all of them.
+  const isCompact = useIsKeyboardVisible() && isLandscape && !isTablet;
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: motion.normalMs, easing: Easing.out(Easing.cubic) }));
@@ -56,10 +59,16 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, "isVi
     transform: [{ translateY: (1 - progress.get()) * spacing.xxxl }],
   }));
 
+  const safeArea = {
+    paddingTop: insets.top + spacing.lg,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.frame, isTablet && styles.centered, { paddingTop: insets.top + spacing.lg }]}
+      style={[styles.frame, isTablet && styles.centered, safeArea]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable
@@ -76,12 +85,14 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, "isVi
           slideStyle,
         ]}
       >
-        <Row gap="sm" style={styles.header}>
-          <Text variant="title" role="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" onPress={onClose} />
-        </Row>
+        {!isCompact && (
+          <Row gap="sm" style={styles.header}>
+            <Text variant="title" role="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
@@ -89,8 +100,9 @@ function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, "isVi
           contentContainerStyle={styles.content}
         >
           {children}
+          {isCompact && footer}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isCompact && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
