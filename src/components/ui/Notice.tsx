@@ -7,6 +7,7 @@ import { Icon, type IconName } from "./Icon";
 import { type Tone, TONE_COLORS } from "./IconBadge";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";
 
 const TONE_ICONS: Record<Tone, IconName> = {
   info: "information-circle",
@@ -27,6 +28,7 @@ type NoticeProps = {
 export function Notice({ message, title, tone = "info", icon, action }: NoticeProps) {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
+  useVoiceOverAnnouncement(title === undefined ? message : `${title}. ${message}`);
   return (
     <Row
       role={tone === "danger" ? "alert" : "status"}

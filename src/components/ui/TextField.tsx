@@ -13,6 +13,7 @@ import {
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";
 
 type TextFieldProps = Omit<TextInputProps, "style" | "onFocus" | "onBlur"> & {
   label: string;
@@ -26,6 +27,7 @@ export function TextField({ label, hint, error, ...props }: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
+  useVoiceOverAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
@@ -40,7 +42,7 @@ export function TextField({ label, hint, error, ...props }: TextFieldProps) {
         {...props}
       />
       {hasError && (
-        <Text variant="bodySmall" color="missed" role="alert" aria-live="polite">
+        <Text variant="bodySmall" color="missed" role="alert" accessibilityLiveRegion="polite">
           {error}
         </Text>
       )}
