@@ -6,7 +6,7 @@ import type { KitLink } from "@/services/midi/kitConnection";
 import { useServices } from "@/services/ServicesContext";
 import { useAppDispatch } from "@/store/hooks";
 import { choosePads } from "@/store/kitSlice";
-import { createStylesHook, radii, spacing } from "@/theme";
+import { createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
 
 import { useKitState } from "../hooks/useKitState";
 import { FAILURE_TEXT } from "../kitText";
@@ -27,6 +27,8 @@ export function DisconnectionBanner({ barNumber, onResume }: DisconnectionBanner
   const [hasRequestedReconnection, setHasRequestedReconnection] = useState(false);
   const isConnected = link.status === "connected";
   const { title, message } = describeLink(link, barNumber);
+  // Yoga gives a row of growing children a whole line, even where it would fit beside the message.
+  const actionStyle = !useWindowLayout().hasTwoColumns && styles.action;
 
   // A kit that returns unasked does not resume the run: its player may still be holding the cable.
   const resumeIfRequested = useEffectEvent(() => hasRequestedReconnection && onResume());
@@ -75,22 +77,17 @@ export function DisconnectionBanner({ barNumber, onResume }: DisconnectionBanner
             variant="brass"
             icon="play"
             onPress={onResume}
-            style={styles.action}
+            style={actionStyle}
           />
         ) : (
           <>
-            <Button
-              label="Use pads"
-              variant="onHero"
-              onPress={switchToPads}
-              style={styles.action}
-            />
+            <Button label="Use pads" variant="onHero" onPress={switchToPads} style={actionStyle} />
             <Button
               label="Reconnect"
               variant="brass"
               isLoading={link.status === "searching" || link.status === "connecting"}
               onPress={reconnect}
-              style={styles.action}
+              style={actionStyle}
             />
           </>
         )}
