@@ -1,6 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useKeepAwake } from "expo-keep-awake";
-import { StatusBar } from "expo-status-bar";
 import { type GestureResponderEvent, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,13 +15,11 @@ import { TabletLayout } from "../layouts/TabletLayout";
 
 export function PlayerScreen({ route }: ScreenProps<"Player">) {
   const player = usePlayer(route.params);
-  const isFocused = useIsFocused();
   // Also before a run: a drummer who starts hands-free never touches the screen.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <ThemeProvider scheme="dark">
-      {isFocused && <StatusBar style="light" />}
       <PlayerFrame player={player} />
       <PlayerSheets player={player} />
     </ThemeProvider>
@@ -37,7 +33,7 @@ function PlayerFrame({ player }: { player: Player }) {
   const { status, pauseReason, padsRef } = player;
   const gutter = isTablet ? spacing.xl : spacing.lg;
   const padding = {
-    paddingTop: Math.max(insets.top, spacing.xs) + spacing.xs,
+    paddingTop: Math.max(insets.top, isTablet ? spacing.md : spacing.xs) + spacing.xs,
     paddingBottom: Math.max(insets.bottom, spacing.md),
     paddingLeft: Math.max(insets.left, gutter),
     paddingRight: Math.max(insets.right, gutter),
@@ -70,6 +66,6 @@ function PlayerFrame({ player }: { player: Player }) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   // Out of the flow, so that the staff does not move when the notice appears mid-run.
-  overTitle: { position: "absolute", top: 0, left: sizes.largeControl, width: 260 },
-  overMeter: { position: "absolute", left: 0, right: 0, bottom: 0 },
+  overTitle: { position: "absolute", top: 0, left: sizes.largeControl, width: 230 },
+  overMeter: { position: "absolute", left: spacing.md, right: spacing.md, bottom: spacing.xl },
 }));
