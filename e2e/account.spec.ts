@@ -6,7 +6,14 @@ import { FIRST_LESSON } from "@/content/catalog";
 import { createTestRun } from "@test/records";
 
 import { createEmail, getCodeField, launchSignedIn, signIn, submitEmail } from "./support/account";
-import { getButton, launchApp, launchAsGuest, openTab, restartApp } from "./support/app";
+import {
+  confirmAction,
+  getButton,
+  launchApp,
+  launchAsGuest,
+  openTab,
+  restartApp,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { saveRun } from "./support/history";
 import { closeIntroduction, playOnPads } from "./support/player";
@@ -15,11 +22,6 @@ import { closeIntroduction, playOnPads } from "./support/player";
 async function openPracticeDay(page: Page) {
   await getButton(page, /^\w+day \d+ \w+, \d+ sec$/).click();
   return page.getByRole("dialog");
-}
-
-async function confirmAction(page: Page, name: string) {
-  await getButton(page, name).click();
-  await page.getByRole("dialog").getByRole("button", { name }).click();
 }
 
 test("acceptance 9: a session played offline shows at once, and then as synced on a second device", async ({

@@ -2,8 +2,9 @@ import { setUpSuiteServer } from "../suiteServer";
 import { runSchedule } from "./schedule";
 import { deviceClockContext } from "./simulatedDevice";
 
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 10);
-const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: SCHEDULE_COUNT }, (_, index) => FIRST_SEED + index);
 
 const getSystemTimeMs = Date.now;
 const server = setUpSuiteServer();
