@@ -1,4 +1,4 @@
-import { countExpectedNotes, countGrades, getAccuracy } from "../grading/score";
+import { countExpectedNotes, countGrades, getAccuracy, PASS_ACCURACY } from "../grading/score";
 import type { RunPlan } from "./plan";
 import type { PlayedBar, RepetitionScore } from "./result";
 import { advanceSpeedBuilder, type SpeedBuilderState } from "./speedBuilder";
@@ -68,4 +68,34 @@ export function recordBars(attempt: Attempt, bars: readonly PlayedBar[]): void {
       recordRepetition(attempt, attempt.completedBars.slice(-barCount));
     }
   }
+}
+
+/** Returns `bar` without the missed notes that follow its last matched note. */
+function trimTrailingMisses(bar: PlayedBar): PlayedBar {
+  const lastTick = bar.notes.findLast(({ grade }) => grade !== "missed")?.tick ?? -1;
+  return { ...bar, notes: bar.notes.filter(({ tick }) => tick <= lastTick) };
+}
+
+/**
+ * Leaves `attempt` as if it had been paused at its last hit. A repetition that reached the pass
+ * mark stays whole, because it may have passed the lesson.
+ */
+export function rewindToLastHit(attempt: Attempt): void {
+  const barCount = countBars(attempt.plan.range);
+  const lastHitIndex = attempt.completedBars.findLastIndex(({ hits }) => hits.length > 0);
+  const lastHitBar = attempt.completedBars[lastHitIndex];
+  const isBarFinished = lastHitBar?.notes.at(-1)?.grade !== "missed";
+  const lastPass = attempt.repetitions.findLast(({ accuracy }) => accuracy >= PASS_ACCURACY);
+  const keptBarCount = Math.max(
+    isBarFinished ? lastHitIndex + 1 : lastHitIndex,
+    (lastPass?.repetitionNumber ?? 0) * barCount,
+  );
+
+  const [interruptedBar] = attempt.completedBars.splice(keptBarCount);
+  if (!interruptedBar) return;
+  attempt.partialBars = interruptedBar === lastHitBar ? [trimTrailingMisses(interruptedBar)] : [];
+  attempt.repetitions = attempt.repetitions.filter(
+    ({ repetitionNumber }) => repetitionNumber < interruptedBar.repetitionNumber,
+  );
+  attempt.tempo = { tempoPct: interruptedBar.tempoPct, goodRepetitionCount: 0 };
 }

@@ -14,6 +14,8 @@ export type LiveScore = {
   commitBars: (bars: readonly BarGrades[]) => void;
   /** Removes the grades of an interrupted bar, which is graded anew. */
   discardProvisionalBars: () => void;
+  /** Clears the staff, and scores only `committedBars`, the start of those committed so far. */
+  rewindTo: (committedBars: readonly BarGrades[]) => void;
   /** Records the accuracy of the bars before `endBarIndex`. */
   settleBars: (endBarIndex: number) => void;
   /** Returns the same array until an accuracy changes. */
@@ -93,6 +95,14 @@ export function createLiveScore(
     barAccuracies[index] = accuracy;
   }
 
+  function discardProvisionalBars() {
+    provisionalBars.forEach((_, index) => display.setGrades(committedBarCount + index, NO_GRADES));
+    provisionalBars = [];
+    settledBarCount = committedBarCount;
+    lastGrade = null;
+    publishReadouts();
+  }
+
   return {
     applyRevisions(revisions) {
       if (revisions.length === 0) return;
@@ -123,14 +133,14 @@ export function createLiveScore(
       publishReadouts();
     },
 
-    discardProvisionalBars() {
-      provisionalBars.forEach((_, index) =>
-        display.setGrades(committedBarCount + index, NO_GRADES),
-      );
-      provisionalBars = [];
-      settledBarCount = committedBarCount;
-      lastGrade = null;
-      publishReadouts();
+    discardProvisionalBars,
+
+    rewindTo(committedBars) {
+      display.reset(plan);
+      committedBarCount = committedBars.length;
+      committedCounts = countGrades(committedBars);
+      barAccuracies = createBarAccuracies(plan);
+      discardProvisionalBars();
     },
 
     settleBars(endBarIndex) {

@@ -71,6 +71,10 @@ export type RunResult = {
   substitutes: VoiceSubstitutes;
 };
 
+export function hasPadHits({ playedBars }: RunResult): boolean {
+  return playedBars.some(({ hits }) => hits.some(({ source }) => source === "pad"));
+}
+
 /** Returns null for a run without hits, which is not saved. */
 export function createRunRecord(lesson: Lesson, result: RunResult): RunRecord | null {
   if (result.hitCount === 0) return null;

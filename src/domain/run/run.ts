@@ -1,8 +1,9 @@
 import { createEmitter } from "../events/emitter";
 import type { TimelineAnchor } from "./anchor";
-import { type Attempt, createAttempt } from "./attempt";
+import { type Attempt, createAttempt, rewindToLastHit } from "./attempt";
 import { createBarDisplay } from "./barDisplay";
 import { buildResult } from "./buildResult";
+import { createFloodDetector, FLOOD_WINDOW_MS } from "./floodDetector";
 import { createBarAccuracies, createLiveScore, type LiveScore } from "./liveScore";
 import { createObservable, isShallowEqual } from "./observable";
 import { createRunPlan, hasEqualOptions, type RunPlan } from "./plan";
@@ -49,6 +50,7 @@ export function createRun(config: RunConfig): Run {
   let state: RunState = { phase: "inactive" };
 
   const events = createEmitter<RunEvent>();
+  const detectFlood = createFloodDetector();
   const display = createBarDisplay(plan);
   const position = createObservable(createReadyPosition(plan), isShallowEqual);
   const readouts = createObservable(INITIAL_READOUTS, isShallowEqual);
@@ -111,6 +113,18 @@ export function createRun(config: RunConfig): Run {
     events.emit({ type: "finished", result: buildResult(attempt, attempt.partialBars, input) });
   }
 
+  function pauseAtLastHit(progress: Progress) {
+    rewindToLastHit(progress.attempt);
+    progress.liveScore.rewindTo(progress.attempt.completedBars);
+    enterPaused(progress, "idle");
+  }
+
+  function pauseBeforeFlood(running: RunningState) {
+    running.segment.commitInterruption(FLOOD_WINDOW_MS);
+    running.liveScore.discardProvisionalBars();
+    enterPaused(running, "flood");
+  }
+
   function abandonAttempt() {
     if (state.phase === "running") state.segment.commitInterruption();
     if (state.phase !== "inactive") {
@@ -128,7 +142,7 @@ export function createRun(config: RunConfig): Run {
     segment.update();
     while (segment.commitRepetition()) {
       if (isComplete(attempt)) return enterFinished(state);
-      if (attempt.idleRepetitionCount >= MAX_IDLE_REPETITIONS) return enterPaused(state, "idle");
+      if (attempt.idleRepetitionCount >= MAX_IDLE_REPETITIONS) return pauseAtLastHit(state);
       if (attempt.tempo.tempoPct !== segment.tempoPct) {
         return enterRunning(state, MIN_RESUME_COUNT_IN_BARS);
       }
@@ -158,6 +172,9 @@ export function createRun(config: RunConfig): Run {
     reset,
 
     pause(reason) {
+      // A kit that is lost during a pause needs the same decision as one lost while playing.
+      if (state.phase === "paused" && reason === "disconnection")
+        publishPosition(state, { pauseReason: reason });
       if (state.phase !== "running") return;
       state.segment.commitInterruption();
       if (isComplete(state.attempt)) enterFinished(state);
@@ -175,7 +192,9 @@ export function createRun(config: RunConfig): Run {
     },
 
     addHit(hit) {
-      if (state.phase === "running") state.segment.addHit(hit);
+      if (state.phase !== "running") return;
+      if (detectFlood(hit.timestampMs)) pauseBeforeFlood(state);
+      else state.segment.addHit(hit);
     },
 
     addStray() {

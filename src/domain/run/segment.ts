@@ -100,9 +100,9 @@ export function createSegment(context: SegmentContext, countInBars: number) {
       return true;
     },
 
-    /** Records the completed bars, and sets the interrupted one aside. */
-    commitInterruption() {
-      const { completedBars, partialBars } = grader.interrupt(getGradingTimeMs());
+    /** Records the completed bars, and sets the interrupted one aside, as of `ageMs` ago. */
+    commitInterruption(ageMs = 0) {
+      const { completedBars, partialBars } = grader.interrupt(getGradingTimeMs() - ageMs);
       commitBars(completedBars);
       attempt.partialBars = partialBars;
     },

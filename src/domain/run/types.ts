@@ -30,9 +30,9 @@ export type RunInput = { latency: Latency; substitutes: VoiceSubstitutes };
 
 type RunStatus = "ready" | "countIn" | "playing" | "paused" | "finished";
 
-/** `idle` is the run's own pause, after two repetitions without a hit. */
+/** A run pauses itself when `idle`, after two repetitions without a hit, and in a `flood` of hits. */
 export type PauseReason =
-  "user" | "disconnection" | "interruption" | "routeChange" | "background" | "idle";
+  "user" | "disconnection" | "interruption" | "routeChange" | "background" | "idle" | "flood";
 
 /** Changes a few times a bar at most, and never because of a hit. */
 export type RunPosition = {

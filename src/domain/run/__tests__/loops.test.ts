@@ -53,6 +53,61 @@ test("a loop pauses itself after two repetitions without a hit", () => {
   expect(run.position.getSnapshot()).toMatchObject({ status: "paused", pauseReason: "idle" });
 });
 
+describe("a loop that paused itself", () => {
+  function playUntilIdle(timesMs, options = { loop: LOOP }) {
+    const simulation = startSimulatedRun(QUARTERS, { options });
+    simulation.playHits(listSnareHits(...timesMs));
+    simulation.clock.advanceBy(30_000);
+    return simulation;
+  }
+
+  test("is scored up to its last hit", () => {
+    const { run, getResult } = playUntilIdle([0, 480, 960, 1440, 1920]);
+
+    run.stop();
+
+    expect(getResult()).toMatchObject({
+      counts: { perfect: 5, missed: 0 },
+      repetitions: [{ repetitionNumber: 1, accuracy: 100 }],
+    });
+  });
+
+  test("shows its accuracy without the silent repetitions", () => {
+    const { run } = playUntilIdle([0, 480, 960, 1440]);
+
+    expect(run.readouts.getSnapshot().accuracy).toBe(100);
+  });
+
+  test("keeps a pass whose last note was missed", () => {
+    const { run, getResult } = playUntilIdle([0, 480, 960]);
+
+    run.stop();
+
+    expect(getResult().qualifyingAccuracy).toBe(75);
+  });
+
+  test("resumes with the repetition after its last played one", () => {
+    const { run, playHits, getResult } = playUntilIdle([0, 480, 960, 1440, 1920]);
+
+    run.resume();
+    playHits(listSnareHits(0, 480, 960, 1440));
+    run.stop();
+
+    expect(getResult().repetitions).toEqual([
+      { repetitionNumber: 1, accuracy: 100, tempoPct: 100 },
+      { repetitionNumber: 2, accuracy: 100, tempoPct: 100 },
+    ]);
+  });
+
+  test("keeps the tempo that Speed Builder had reached", () => {
+    const timesMs = Array.from({ length: 8 }, (_, index) => index * 800);
+
+    const { run } = playUntilIdle(timesMs, { isSpeedBuilderOn: true, tempoPct: 60 });
+
+    expect(run.position.getSnapshot()).toMatchObject({ pauseReason: "idle", tempoPct: 65 });
+  });
+});
+
 test("a resumed loop again allows two repetitions without a hit", () => {
   const { run, advanceTo } = startSimulatedRun(QUARTERS, { options: { loop: LOOP } });
   advanceTo(3 * 1920);

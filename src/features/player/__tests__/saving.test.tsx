@@ -29,6 +29,13 @@ const INTERRUPTIONS: [string, (services: TestServices) => void, RegExp][] = [
   ],
   ["a disconnection", ({ scriptedKit }) => scriptedKit.unplug(), /TD-17 disconnected/],
   [
+    "a flood of 5,000 MIDI notes",
+    ({ scriptedKit }) => {
+      for (let noteIndex = 0; noteIndex < 5000; noteIndex++) scriptedKit.hitDrum("snare");
+    },
+    /more notes than anyone could play/,
+  ],
+  [
     "leaving the app",
     () =>
       jest
@@ -55,6 +62,21 @@ describe.each(INTERRUPTIONS)("%s", (_name, interruptRun, expectedMessage) => {
       { counts: { perfect: 4 } },
     ]);
   });
+});
+
+test("a kit that is lost during a pause offers Reconnect", async () => {
+  const { services } = await renderRunInBar2();
+  await pressButton("Pause");
+  await act(async () => services.scriptedKit.unplug());
+  expect(screen.getByRole("button", { name: "Reconnect" })).toBeOnTheScreen();
+});
+
+test("choosing the pads in Kit Connect during a pause returns to Resume", async () => {
+  await renderRunInBar2();
+  await pressButton("Pause");
+  await pressButton("TD-17 connected");
+  await pressButton(/Use on-screen pads/);
+  expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
 });
 
 test("a finished run is committed by the time Results shows", async () => {

@@ -8,7 +8,9 @@ const PAUSE_MESSAGES: Partial<Record<PauseReason, string>> = {
   interruption: "Paused because a call or another app took the sound. Your score so far is kept.",
   routeChange: "Paused because the sound moved to another device. Your score so far is kept.",
   background: "Paused while you were away. Your score so far is kept.",
-  idle: "Paused after two passes without a hit.",
+  idle: "Paused after two passes without a hit. The silence doesn’t count against you.",
+  flood:
+    "Paused because your kit sent far more notes than anyone could play. Switch off MIDI Thru on its module, or unplug it and plug it back in. Your score so far is kept.",
 };
 
 /** Every failure, and the reason for a pause that the user did not ask for. */

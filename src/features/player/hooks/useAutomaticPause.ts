@@ -16,12 +16,13 @@ export function useAutomaticPause(run: Run) {
     [audioRoute, run],
   );
   useEffect(
-    // A kit that connects mid-run removes the pads, so that pauses too.
+    // A kit that connects mid-run removes the pads, so that pauses too. Kit Connect, which can be
+    // open above the Player, reports its own changes.
     () =>
-      kit.subscribeToLinkChanges((change) =>
-        run.pause(change === "disconnected" ? "disconnection" : "user"),
-      ),
-    [kit, run],
+      kit.subscribeToLinkChanges((change) => {
+        if (navigation.isFocused()) run.pause(change === "disconnected" ? "disconnection" : "user");
+      }),
+    [kit, navigation, run],
   );
   useEffect(() => navigation.addListener("blur", () => run.pause("user")), [navigation, run]);
   useEffect(() => {

@@ -3,10 +3,11 @@ import { useEffect, useState } from "react";
 
 import { useAsyncAction } from "@/components/ui";
 import type { Lesson } from "@/domain/lesson/types";
-import { createRunRecord } from "@/domain/run/result";
+import { createRunRecord, hasPadHits } from "@/domain/run/result";
 import type { Run } from "@/domain/run/types";
 import { useStackNavigation } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
+import { choosePads } from "@/store/kitSlice";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 import { saveRun, saveRunCheckpoint } from "@/store/runs";
 
@@ -36,6 +37,7 @@ export function useRunStorage(lesson: Lesson, run: Run) {
       run.subscribeToEvents(({ type, result }) => {
         const record = result && createRunRecord(lesson, result);
         if (record) addWrite(type === "paused" ? saveRunCheckpoint(record) : saveRun(record));
+        if (result && hasPadHits(result)) addWrite(choosePads());
         if (type !== "finished") return;
         if (result) navigation.replace("Results", { lesson, result, previousProgress });
         else run.reset();
