@@ -1,7 +1,7 @@
 import { getBar } from "@/domain/notation/bars";
 import { getMinBarWidth, layoutBar } from "@/domain/notation/layoutBar";
 import { breakIntoLines } from "@/domain/notation/lines";
-import { countBars, getBarNumber } from "@/domain/run/timeline";
+import { getBarNumber } from "@/domain/run/timeline";
 
 import {
   type Arrangement,
@@ -40,8 +40,8 @@ export function arrangeForPhone(input: ArrangementInput, isPreviewRequired: bool
       key: `bar-${barIndex}`,
       bars: [getLayout(barIndex)],
       keyframes,
-      // A short loop has one bar in several systems. Its coming repetitions have no grades yet.
-      hasGrades: barIndex - currentBarIndex < countBars(order.range),
+      // In a loop, the grades of a bar that is still to come are those of its previous repetition.
+      hasGrades: !order.isLooping || barIndex <= currentBarIndex,
       isInView: getPlacement(keyframes, currentBarIndex) !== null,
     };
   }

@@ -87,6 +87,17 @@ describe("a phone", () => {
     ]);
   });
 
+  test.each([3, 4, 5])("shows no grades on the next bar of a loop from bar 3 to %i", (lastBar) => {
+    const arrangement = arrangeForPhone(
+      createInput({ ...size, loop: { firstBar: 3, lastBar } }),
+      true,
+    );
+
+    const [previous, current, next] = arrangement.listSystems(7);
+
+    expect([previous?.hasGrades, current?.hasGrades, next?.hasGrades]).toEqual([true, true, false]);
+  });
+
   test("crosses a barline with the systems that are already mounted", () => {
     const arrangement = arrangeForPhone(createInput(size), true);
 
