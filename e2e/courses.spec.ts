@@ -66,3 +66,15 @@ test("expanding a course at the bottom of the screen brings its lessons into vie
 
   await expect(getButton(page, "Lesson 4, Around the Kit, needs Pro")).toBeInViewport();
 });
+
+test("a lesson preview scrolls to the bar being heard", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTab(page, "Courses");
+  await getButton(page, /^Lesson 5, /).click();
+  const laterBar = page.getByRole("img", { name: /^Bar 5/ });
+  await expect(laterBar).not.toBeInViewport();
+
+  await getButton(page, "Listen to the lesson").click();
+
+  await expect(laterBar).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { type ComponentRef, memo, type Ref, useMemo } from "react";
 import { View } from "react-native";
 
 import { Column, Row, useMeasuredSize } from "@/components/ui";
@@ -13,12 +13,19 @@ type StaffSheetProps = CaptionOptions & {
   pattern: Pattern;
   /** The number of the bar to highlight. */
   activeBar?: number | null;
+  activeBarRef?: Ref<ComponentRef<typeof View>>;
 };
 
 const SheetBar = memo(BarDrawing);
 
 /** A whole pattern in lines across the width of its parent. */
-export function StaffSheet({ pattern, activeBar, hasCounting, hasSticking }: StaffSheetProps) {
+export function StaffSheet({
+  pattern,
+  activeBar,
+  activeBarRef,
+  hasCounting,
+  hasSticking,
+}: StaffSheetProps) {
   const styles = useStyles();
   const { width, onLayout } = useMeasuredSize();
   const sheet = useMemo(
@@ -32,6 +39,7 @@ export function StaffSheet({ pattern, activeBar, hasCounting, hasSticking }: Sta
           {line.map((layout) => (
             <View
               key={layout.bar.number}
+              ref={layout.bar.number === activeBar ? activeBarRef : undefined}
               style={layout.bar.number === activeBar && styles.activeBar}
             >
               <SheetBar layout={layout} scale={sheet.scale} />

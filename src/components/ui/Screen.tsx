@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { type ReactNode, useContext } from "react";
+import { type ComponentRef, type ReactNode, type Ref, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,6 +17,7 @@ type ScreenProps = {
   width?: keyof typeof MAX_WIDTHS;
   /** Pass false when a child, such as a list, does the scrolling. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 };
 
@@ -27,6 +28,7 @@ export function Screen({
   footer,
   width = "page",
   isScrollable = true,
+  scrollRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -50,6 +52,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={[

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { StaffSheet } from "@/components/staff";
 import { AdaptiveColumns, Card, Column, Header, Screen, Text } from "@/components/ui";
 import { getCourse, getLesson } from "@/content/catalog";
@@ -14,6 +16,7 @@ import { LessonActions } from "../components/LessonActions";
 import { LessonIntroduction } from "../components/LessonIntroduction";
 import { LessonPager } from "../components/LessonPager";
 import { LockNotice } from "../components/LockNotice";
+import { useActiveBarScroll } from "../hooks/useActiveBarScroll";
 import { useLessonPlayback } from "../hooks/useLessonPlayback";
 import { useOpenLesson } from "../hooks/useOpenLesson";
 import { formatLessonDetails } from "../lessonLabels";
@@ -33,6 +36,7 @@ export function LessonPreviewScreen(props: ScreenProps<"LessonPreview">) {
 function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
   const lesson = getLesson(route.params.lessonId);
   const playback = useLessonPlayback(lesson);
+  const { scrollRef, contentRef, activeBarRef } = useActiveBarScroll(playback.activeBar);
   const openLesson = useOpenLesson("replace");
   const needsPro = isProLocked(lesson, useAppSelector(selectIsPro));
   const lessonToPlay = findOpenLesson(lesson, useAppSelector(selectProgressByLesson));
@@ -64,7 +68,12 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
   );
   const staff = (
     <Card>
-      <StaffSheet pattern={lesson} activeBar={playback.activeBar} hasSticking />
+      <StaffSheet
+        pattern={lesson}
+        activeBar={playback.activeBar}
+        activeBarRef={activeBarRef}
+        hasSticking
+      />
     </Card>
   );
   const introduction = (
@@ -75,18 +84,21 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<Header onBack={navigation.goBack} trailing={pager} />}
       footer={<LessonActions playback={playback} mainAction={mainAction} />}
     >
-      <AdaptiveColumns
-        first={
-          <>
-            {heading}
-            {hasTwoColumns ? introduction : staff}
-          </>
-        }
-        second={hasTwoColumns ? staff : introduction}
-      />
+      <View ref={contentRef} collapsable={false}>
+        <AdaptiveColumns
+          first={
+            <>
+              {heading}
+              {hasTwoColumns ? introduction : staff}
+            </>
+          }
+          second={hasTwoColumns ? staff : introduction}
+        />
+      </View>
     </Screen>
   );
 }
