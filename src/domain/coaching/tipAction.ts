@@ -17,10 +17,13 @@ const NEXT_TEMPO_INCREASE_PCT = 10;
 const SINGLE_VOICE_FAULTS: Fault["kind"][] = ["missed", "wrongVoice", "inconsistent"];
 
 export type TipAction =
-  | { type: "drill" | "nextTempo" | "nextProfile" | "wholeLesson"; options: RunOptions }
+  | { type: "drill" | "nextTempo" | "nextProfile" | "wholeLesson" | "retry"; options: RunOptions }
   | { type: "calibrate" | "connectKit" | "nextLesson" };
 
 type LessonAccess = { isPro: boolean; isNextLessonUnlocked: boolean };
+
+/** `isCalibrated` is the input's present state, which can have changed since the run. */
+type TipContext = LessonAccess & { isCalibrated: boolean };
 
 function findMostAffectedBar(fault: Fault, bars: readonly BarSummary[]): BarSummary | undefined {
   const listNotes = (bar: BarSummary) => bar.notes.filter((note) => note.voice === fault.voice);
@@ -93,15 +96,17 @@ export function chooseTipAction(
   lesson: Lesson,
   result: RunResult,
   tip: Tip,
-  access: LessonAccess,
+  context: TipContext,
 ): TipAction {
   switch (tip.kind) {
     case "noInput":
       return { type: "connectKit" };
     case "uncalibratedLatency":
-      return { type: "calibrate" };
+      return context.isCalibrated
+        ? { type: "retry", options: result.options }
+        : { type: "calibrate" };
     case "noFault":
-      return chooseNextStep(result, access);
+      return chooseNextStep(result, context);
     default:
       return { type: "drill", options: createFaultDrill(lesson, result, tip) };
   }

@@ -118,6 +118,8 @@ function formatActionLabel(action: TipAction): string {
       return `Try it on ${PROFILE_LABELS[action.options.profile]}`;
     case "wholeLesson":
       return "Play the whole lesson";
+    case "retry":
+      return "Play it again";
     case "nextLesson":
       return "Move on";
     case "calibrate":
@@ -140,6 +142,13 @@ export function describeTip(
       title: `No hits came through in ${noteCountText}`,
       advice:
         "Tap the pads as the cursor reaches each note. If you played on a kit, check that it is connected.",
+      actionLabel,
+    };
+  }
+  if (action.type === "retry") {
+    return {
+      title: "You’re calibrated",
+      advice: "The delay no longer counts against you. Play it again for a fair score.",
       actionLabel,
     };
   }

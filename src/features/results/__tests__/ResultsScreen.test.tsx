@@ -2,11 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { getCourse, getLesson } from "@/content/catalog";
 import { createRunRecord } from "@/domain/run/result";
+import { getRouteId } from "@/services/audioRoute/audioRoute";
+import { saveCalibration } from "@/store/kitSlice";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 import { saveRun } from "@/store/runs";
 import { passLessons } from "@test/passLessons";
 import { renderApp, reportLayout } from "@test/renderApp";
-import { playPerformance } from "@test/simulatedRun";
+import { listExactHits, playPattern, playPerformance } from "@test/simulatedRun";
 
 const QUARTERS = getLesson("pulse-01");
 const ROCK_BEAT = getLesson("pulse-05");
@@ -120,6 +122,16 @@ describe("Fix next", () => {
     expect(getRouteName()).toBe("Calibration");
   });
 
+  test("offers the same run again once the delayed input is calibrated", async () => {
+    const { store, services, getRouteName } = await openResults({ performance: { offsetMs: 200 } });
+    const routeId = getRouteId(services.audioRoute.getRoute());
+    await act(() => store.dispatch(saveCalibration({ inputId: "pads", routeId, offsetMs: 200 })));
+
+    await fireEvent.press(getButton("Play it again"));
+
+    expect(getRouteName()).toBe("Player");
+  });
+
   test("opens Kit Connect after a run without hits", async () => {
     const { getRouteName } = await openResults({ performance: { omittedRatio: 1 } });
 
@@ -137,6 +149,27 @@ describe("the actions", () => {
     await fireEvent.press(getButton("Retry"));
 
     expect(getRouteParams()).toMatchObject({ lesson: { id: QUARTERS.id }, drill: options });
+  });
+
+  test("Retry of a Pro lesson opens the Paywall without Pro", async () => {
+    const { getRouteName } = await openResults({ lesson: getLesson("pulse-06") });
+
+    await fireEvent.press(getButton("Retry"));
+
+    expect(getRouteName()).toBe("Paywall");
+  });
+
+  test.each([
+    [500, "Results"],
+    [1500, "Player"],
+  ])("a tap on Retry %i ms after a run on the pads ends on %s", async (delayMs, expectedRoute) => {
+    const hits = listExactHits(QUARTERS).map((hit) => ({ ...hit, source: "pad" }));
+    const { getRouteName } = await openResults({ resultChanges: playPattern(QUARTERS, { hits }) });
+    await act(async () => jest.advanceTimersByTime(delayMs));
+
+    await fireEvent.press(getButton("Retry"));
+
+    expect(getRouteName()).toBe(expectedRoute);
   });
 
   test("Loop worst bar keeps the tempo", async () => {
@@ -272,6 +305,15 @@ test("reports stray hits and false triggers", async () => {
 
   expect(screen.getByText("1 stray hit not graded")).toBeOnTheScreen();
   expect(screen.getByText("4 false triggers ignored")).toBeOnTheScreen();
+});
+
+test("the stray hit notice opens the check of the connected kit's drums", async () => {
+  const { services } = await openResults({ resultChanges: { strayCount: 1 } });
+  await act(() => services.scriptedKit.connect());
+
+  await fireEvent.press(getButton("Assign your pads"));
+
+  expect(screen.getByText("Play your kick")).toBeOnTheScreen();
 });
 
 describe("a finished course", () => {

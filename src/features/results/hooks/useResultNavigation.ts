@@ -4,6 +4,7 @@ import { getLessonState } from "@/domain/lesson/progression";
 import type { Lesson } from "@/domain/lesson/types";
 import type { Drill } from "@/domain/run/drill";
 import type { RunResult } from "@/domain/run/result";
+import { useProGate } from "@/features/billing";
 import { useOpenLesson } from "@/features/courses";
 import { useStackNavigation } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
@@ -15,6 +16,7 @@ export type ResultNavigation = ReturnType<typeof useResultNavigation>;
 export function useResultNavigation(lesson: Lesson, result: RunResult) {
   const navigation = useStackNavigation();
   const openLesson = useOpenLesson("replace");
+  const runWithPro = useProGate();
   const progressByLesson = useAppSelector(selectProgressByLesson);
   const nextLesson = getFollowingLesson(lesson.id);
   const hasNextLesson = nextLesson !== undefined;
@@ -22,21 +24,19 @@ export function useResultNavigation(lesson: Lesson, result: RunResult) {
     hasNextLesson && getLessonState(nextLesson, progressByLesson) !== "locked";
 
   function startDrill(drill: Drill) {
-    navigation.replace("Player", { lesson, drill, isAutoStart: true });
+    const openPlayer = () => navigation.replace("Player", { lesson, drill, isAutoStart: true });
+    if (lesson.isFree) openPlayer();
+    else runWithPro("lesson", openPlayer);
   }
 
   function openNextLesson() {
     if (isNextLessonUnlocked) openLesson(nextLesson);
   }
 
-  function openKitConnect() {
-    navigation.navigate("KitConnect");
-  }
-
   function runTipAction(action: TipAction) {
     if ("options" in action) startDrill(action.options);
     else if (action.type === "calibrate") navigation.navigate("Calibration");
-    else if (action.type === "connectKit") openKitConnect();
+    else if (action.type === "connectKit") navigation.navigate("KitConnect");
     else openNextLesson();
   }
 
@@ -45,7 +45,7 @@ export function useResultNavigation(lesson: Lesson, result: RunResult) {
     isNextLessonUnlocked,
     startDrill,
     openNextLesson,
-    openKitConnect,
+    openDrumCheck: () => navigation.navigate("KitConnect", { step: "drums" }),
     runTipAction,
     retryRun: () => startDrill(result.options),
     goBack: () => navigation.goBack(),

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { DrumTimingChart } from "@/components/timing/DrumTimingChart";
 import { AdaptiveColumns, Card, Header, Screen } from "@/components/ui";
@@ -9,6 +10,7 @@ import { chooseTip } from "@/domain/coaching/tip";
 import { chooseTipAction, createBarLoop } from "@/domain/coaching/tipAction";
 import { isCourseFinished } from "@/domain/lesson/progression";
 import { CourseCelebration } from "@/features/courses";
+import { useActiveInput } from "@/features/kit";
 import { useHandsFree } from "@/features/player";
 import type { ScreenProps } from "@/routes";
 import { selectIsPro } from "@/store/entitlementSlice";
@@ -23,6 +25,7 @@ import { ResultActions } from "../components/ResultActions";
 import { ScoreCard } from "../components/ScoreCard";
 import { TakeReview } from "../components/TakeReview";
 import { TipCard } from "../components/TipCard";
+import { usePadTapGuard } from "../hooks/usePadTapGuard";
 import { useResultNavigation } from "../hooks/useResultNavigation";
 import { describeTip } from "../tipText";
 
@@ -32,6 +35,8 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
   const { isNextLessonUnlocked } = navigation;
   const isPro = useAppSelector(selectIsPro);
   const progressByLesson = useAppSelector(selectProgressByLesson);
+  const isCalibrated = useActiveInput().calibrationMs !== null;
+  const isIgnoringTaps = usePadTapGuard(result);
   const { tip, worstBar, dynamics } = useMemo(
     () => ({
       tip: chooseTip(lesson, result),
@@ -40,7 +45,11 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
     }),
     [lesson, result],
   );
-  const tipAction = chooseTipAction(lesson, result, tip, { isPro, isNextLessonUnlocked });
+  const tipAction = chooseTipAction(lesson, result, tip, {
+    isPro,
+    isNextLessonUnlocked,
+    isCalibrated,
+  });
   const isFirstPass = result.failureReason === null && previousProgress?.state !== "passed";
   const course = lesson.courseId === undefined ? undefined : getCourse(lesson.courseId);
   const hasHits = result.hitCount > 0;
@@ -68,7 +77,7 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
         </Card>
       )}
       <DynamicsCard dynamics={dynamics} />
-      <InputNotices result={result} onOpenKit={navigation.openKitConnect} />
+      <InputNotices result={result} onOpenKit={navigation.openDrumCheck} />
     </>
   );
   const review = (
@@ -79,17 +88,21 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
   );
 
   return (
-    <Screen
-      width={hasHits ? "page" : "reading"}
-      header={<Header title={lesson.title} onBack={navigation.goBack} />}
-      footer={
-        <ResultActions
-          navigation={navigation}
-          onLoopWorstBar={() => navigation.startDrill(createBarLoop(lesson, result, worstBar))}
-        />
-      }
-    >
-      {hasHits ? <AdaptiveColumns first={summary} second={review} /> : summary}
-    </Screen>
+    <View style={[styles.frame, isIgnoringTaps && styles.untouchable]}>
+      <Screen
+        width={hasHits ? "page" : "reading"}
+        header={<Header title={lesson.title} onBack={navigation.goBack} />}
+        footer={
+          <ResultActions
+            navigation={navigation}
+            onLoopWorstBar={() => navigation.startDrill(createBarLoop(lesson, result, worstBar))}
+          />
+        }
+      >
+        {hasHits ? <AdaptiveColumns first={summary} second={review} /> : summary}
+      </Screen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, untouchable: { pointerEvents: "none" } });
