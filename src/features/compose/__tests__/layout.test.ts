@@ -1,4 +1,8 @@
-import { layoutStaff } from "../components/staffLayout";
+import { splitIntoBars } from "@/domain/notation/bars";
+import { fitBar } from "@/domain/notation/fitBar";
+import { parsePattern } from "@test/patterns";
+
+import { getLineFitOptions, layoutStaff } from "../components/staffLayout";
 import { layoutGrid, splitIntoLines } from "../grid/gridLayout";
 
 const SIXTEENTHS = { timeSig: "4/4", resolution: "sixteenth" } as const;
@@ -36,4 +40,18 @@ test.each([
   ["an upright tablet", { width: 740, height: 260 }, [[5, 6], [7]]],
 ])("the staff of %s shows bar 6 of 7 with the neighbors that fit", (_device, area, expected) => {
   expect(layoutStaff(6, 7, area).lines).toEqual(expected);
+});
+
+test("the staff lines of a dense, tall bar join those of an empty bar", () => {
+  const bars = splitIntoBars(parsePattern("hhPedal | XXXX XXXX XXXX XXXX | |"));
+  const options = getLineFitOptions(bars, 200, 160);
+
+  const [dense, empty] = bars.map((bar, index) =>
+    fitBar(bar, { ...options, hasClef: index === 0 }),
+  );
+
+  expect(empty).toMatchObject({
+    scale: expect.closeTo(Number(dense?.scale)),
+    layout: { frame: dense?.layout.frame },
+  });
 });

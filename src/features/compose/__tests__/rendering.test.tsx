@@ -28,7 +28,7 @@ const FULL_GRID = {
 };
 
 function listRenderedCells() {
-  return jest.mocked(Pressable).mock.calls.map(([props]) => props["aria-label"]);
+  return jest.mocked(Pressable).mock.calls.map(([props]) => props.accessibilityLabel);
 }
 
 function listRenderedBars() {

@@ -35,56 +35,40 @@ export function EditorLayout(props: EditorLayoutProps) {
   );
 }
 
-function PortraitLayout({
-  header,
-  notice,
-  settings,
-  staff,
-  toolbar,
-  grid,
-  transport,
-}: EditorLayoutProps) {
+function PortraitLayout(props: EditorLayoutProps) {
   const staffHeight = useIsCompact() ? STAFF_HEIGHTS.compact : STAFF_HEIGHTS.phone;
   return (
     <Column flex={1} gap="xxs" style={styles.phone}>
-      {header}
-      {settings}
+      {props.header}
+      {props.settings}
       <Card isFlush style={{ height: staffHeight }}>
-        {staff}
+        {props.staff}
       </Card>
-      {toolbar}
+      {props.toolbar}
       <Column flex={1} gap="sm">
-        {grid}
-        {notice}
-        {transport}
+        {props.grid}
+        {props.notice}
+        {props.transport}
       </Column>
     </Column>
   );
 }
 
-function LandscapeLayout({
-  header,
-  notice,
-  settings,
-  staff,
-  toolbar,
-  grid,
-  transport,
-}: EditorLayoutProps) {
+function LandscapeLayout(props: EditorLayoutProps) {
   return (
     <Row flex={1} gap="md" align="stretch" style={styles.phone}>
       <Column flex={3} gap="xxs">
-        {header}
-        {settings}
+        {props.header}
+        {props.settings}
         <Card isFlush style={styles.filling}>
-          {staff}
+          {props.staff}
         </Card>
-        {toolbar}
-        {transport}
+        {props.toolbar}
+        {props.transport}
       </Column>
       <Column flex={4} gap="sm">
-        {grid}
-        {notice}
+        {props.grid}
+        {props.notice}
       </Column>
     </Row>
   );
@@ -97,28 +81,27 @@ function getTabletStaffHeight(windowHeight: number, isGridWrapped: boolean): num
   return isGridWrapped || windowHeight < MIN_REGULAR_HEIGHT ? compact : tablet;
 }
 
-function TabletLayout({ pageStepCount, ...parts }: EditorLayoutProps) {
-  const { header, notice, settings, staff, toolbar, grid, transport } = parts;
+function TabletLayout(props: EditorLayoutProps) {
   const { width, height } = useWindowLayout();
   const isWide = width >= MIN_WIDE_TABLET_WIDTH;
-  const staffHeight = getTabletStaffHeight(height, !isWide && pageStepCount === 32);
+  const staffHeight = getTabletStaffHeight(height, !isWide && props.pageStepCount === 32);
   return (
     <Column flex={1} gap="sm" style={styles.tablet}>
       <Row gap="xl">
-        <Column flex={1}>{header}</Column>
-        {isWide && <Column style={styles.inlineTransport}>{transport}</Column>}
+        <Column flex={1}>{props.header}</Column>
+        {isWide && <Column style={styles.inlineTransport}>{props.transport}</Column>}
       </Row>
-      {!isWide && settings}
+      {!isWide && props.settings}
       <Card isFlush style={{ height: staffHeight }}>
-        {staff}
+        {props.staff}
       </Card>
       <Row gap="lg">
-        <Column flex={1}>{toolbar}</Column>
-        {isWide && settings}
+        <Column flex={1}>{props.toolbar}</Column>
+        {isWide && props.settings}
       </Row>
-      {grid}
-      {notice}
-      {!isWide && transport}
+      {props.grid}
+      {props.notice}
+      {!isWide && props.transport}
     </Column>
   );
 }

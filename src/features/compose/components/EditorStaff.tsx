@@ -7,7 +7,7 @@ import { createStylesHook, radii, spacing } from "@/theme";
 
 import type { PlayheadTick } from "../hooks/useLoopPlayback";
 import { EditorStaffBar } from "./EditorStaffBar";
-import { layoutStaff } from "./staffLayout";
+import { getLineFitOptions, layoutStaff } from "./staffLayout";
 
 type EditorStaffProps = {
   pattern: Pattern;
@@ -24,29 +24,42 @@ export function EditorStaff({ pattern, currentBar, playheadTick }: EditorStaffPr
   const { lines, barWidth, lineHeight } = layoutStaff(currentBar, pattern.bars, { width, height });
   const hasNeighbors = lines.flat().length > 1;
 
-  function renderBar(barNumber: number, indexInLine: number) {
-    return (
-      <View key={barNumber} style={hasNeighbors && barNumber === currentBar && styles.current}>
+  function renderBars(barNumbers: number[]) {
+    const lineBars = barNumbers.map((barNumber) => getBar(bars, barNumber));
+    const options = getLineFitOptions(lineBars, barWidth, lineHeight);
+    return lineBars.map((bar, index) => (
+      <Column
+        key={bar.number}
+        justify="center"
+        style={[
+          { height: lineHeight },
+          hasNeighbors && bar.number === currentBar && styles.current,
+        ]}
+      >
         <EditorStaffBar
-          bar={getBar(bars, barNumber)}
-          width={barWidth}
-          height={lineHeight}
-          hasClef={indexInLine === 0}
+          bar={bar}
+          options={{ ...options, hasClef: index === 0 }}
           playheadTick={playheadTick}
         />
         {pattern.bars > 1 && (
-          <Text variant="tabLabel" color="muted" aria-hidden style={styles.barNumber}>
-            {barNumber}
+          <Text
+            variant="tabLabel"
+            color="muted"
+            allowFontScaling={false}
+            aria-hidden
+            style={styles.barNumber}
+          >
+            {bar.number}
           </Text>
         )}
-      </View>
-    );
+      </Column>
+    ));
   }
 
   return (
     <Column align="center" justify="center" onLayout={onLayout} style={styles.area}>
       <View>
-        {width > 0 && lines.map((line, index) => <Row key={index}>{line.map(renderBar)}</Row>)}
+        {height > 0 && lines.map((line, index) => <Row key={index}>{renderBars(line)}</Row>)}
       </View>
     </Column>
   );
@@ -56,11 +69,11 @@ const useStyles = createStylesHook((colors) => ({
   // Out of the flow, so that the drawn bars never determine the measured size.
   area: {
     position: "absolute",
-    top: spacing.xs,
-    bottom: spacing.xs,
+    top: spacing.xxs,
+    bottom: spacing.xxs,
     left: spacing.md,
     right: spacing.md,
   },
   current: { borderRadius: radii.sm, backgroundColor: colors.inset },
-  barNumber: { position: "absolute", bottom: 0, left: spacing.xs },
+  barNumber: { position: "absolute", bottom: 0, left: spacing.xxs },
 }));

@@ -5,31 +5,23 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { BarDrawing } from "@/components/staff";
 import { METERS } from "@/domain/lesson/meter";
 import type { Bar } from "@/domain/notation/bars";
-import { fitBar } from "@/domain/notation/fitBar";
+import { fitBar, type FitOptions } from "@/domain/notation/fitBar";
 import { createStylesHook, radii } from "@/theme";
 
 import type { PlayheadTick } from "../hooks/useLoopPlayback";
-
-/** In staff spaces. Holds an accented cymbal and a kick, so that an edit does not move the staff. */
-const MUSIC_RANGE = { top: -5.45, bottom: 7 };
 
 const CURSOR_WIDTH = 3;
 
 type EditorStaffBarProps = {
   bar: Bar;
-  width: number;
-  height: number;
-  hasClef: boolean;
+  options: FitOptions;
   playheadTick: PlayheadTick;
 };
 
-/** Compares `bar` by value, because an edit of one bar rebuilds the notes of every bar. */
+/** Compares by value, because an edit of one bar rebuilds the notes of every bar. */
 function arePropsEqual(previous: EditorStaffBarProps, next: EditorStaffBarProps): boolean {
   return (
-    previous.width === next.width &&
-    previous.height === next.height &&
-    previous.hasClef === next.hasClef &&
-    JSON.stringify(previous.bar) === JSON.stringify(next.bar)
+    JSON.stringify([previous.bar, previous.options]) === JSON.stringify([next.bar, next.options])
   );
 }
 
@@ -37,10 +29,10 @@ function arePropsEqual(previous: EditorStaffBarProps, next: EditorStaffBarProps)
 export const EditorStaffBar = memo(function EditorStaffBar({
   bar,
   playheadTick,
-  ...options
+  options,
 }: EditorStaffBarProps) {
   const styles = useStyles();
-  const { layout, scale } = fitBar(bar, { ...options, minMusicRange: MUSIC_RANGE });
+  const { layout, scale } = fitBar(bar, options);
   const { downbeatX, tickWidth } = layout;
   const { ticksPerBar } = METERS[bar.timeSig];
   const startTick = (bar.number - 1) * ticksPerBar;
@@ -53,7 +45,7 @@ export const EditorStaffBar = memo(function EditorStaffBar({
   });
 
   return (
-    <View style={[styles.bar, { width: options.width, height: options.height }]}>
+    <View>
       <Animated.View style={[styles.cursor, cursorStyle]} />
       <BarDrawing layout={layout} scale={scale} />
     </View>
@@ -61,7 +53,6 @@ export const EditorStaffBar = memo(function EditorStaffBar({
 }, arePropsEqual);
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { justifyContent: "center" },
   cursor: {
     position: "absolute",
     top: 0,

@@ -61,7 +61,8 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`${VOICE_LABELS[row[0]]}, ${stepLabel}: ${describeState(props)}`}
+      // This Pressable passes its props straight to a native view, which ignores `aria-label`.
+      accessibilityLabel={`${VOICE_LABELS[row[0]]}, ${stepLabel}: ${describeState(props)}`}
       onPress={() => actions.cycleCell(position)}
       style={({ pressed }) => [styles.touchTarget, { left, width }, pressed && styles.pressed]}
       {...voicePickerProps}

@@ -16,6 +16,7 @@ import { spacing } from "@/theme";
 import type { ScrollRequest } from "../hooks/useBarSelection";
 import type { CellActions } from "../hooks/useCellEditing";
 import type { PlayheadTick } from "../hooks/useLoopPlayback";
+import { Barlines } from "./Barlines";
 import { CellRows } from "./CellRows";
 import { CountRow } from "./CountRow";
 import { layoutGrid } from "./gridLayout";
@@ -130,6 +131,7 @@ export function StepGrid({
                 ticksPerStep={TICKS_PER_STEP[content.resolution]}
                 tick={playheadTick}
               />
+              <Barlines layout={layout} />
               <CellRows content={content} layout={layout} rowHeight={rowHeight} actions={actions} />
             </View>
           </Animated.ScrollView>

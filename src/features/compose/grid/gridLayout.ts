@@ -1,13 +1,15 @@
 import { type BarFormat, getStepsPerBar, getStepsPerBeat } from "@/domain/composition/grid";
 
 /** Extra space between two beats, in points. */
-const BEAT_GAP = 4;
+export const BEAT_GAP = 4;
 
 type GridColumn = {
   step: number;
   /** Distance from the left edge of the first column, in points. */
   left: number;
   isBeatStart: boolean;
+  /** True for the first column of each bar but the first. */
+  isAfterBarline: boolean;
   /** Alternates from beat to beat, so that the steps of a beat read as a group. */
   isShaded: boolean;
 };
@@ -35,7 +37,8 @@ export function layoutGrid(
       step,
       left: index * columnWidth + beatIndex * BEAT_GAP,
       isBeatStart: index % stepsPerBeat === 0,
-      isShaded: beatIndex % 2 === 0,
+      isAfterBarline: index > 0 && index % stepsPerBar === 0,
+      isShaded: Math.floor((index % stepsPerBar) / stepsPerBeat) % 2 === 0,
     };
   });
   return { columns, columnWidth, width: steps.length * columnWidth + gapsWidth };

@@ -3,7 +3,6 @@ import { useState } from "react";
 import {
   Button,
   Card,
-  Column,
   ConfirmationSheet,
   IconBadge,
   Row,
@@ -17,7 +16,8 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { createStylesHook } from "@/theme";
 
 import { GroovePreview } from "../components/GroovePreview";
-import { describeGroove, WRITE_FAILURE_MESSAGE } from "../labels";
+import { WRITE_FAILURE_MESSAGE } from "../labels";
+import { GrooveHeading } from "./GrooveHeading";
 
 /** Offers a version that lost a conflict as a copy. */
 export function ConflictCard({ version, onKeep }: { version: LosingVersion; onKeep: () => void }) {
@@ -32,14 +32,7 @@ export function ConflictCard({ version, onKeep }: { version: LosingVersion; onKe
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="md" align="flex-start">
         <IconBadge icon="git-branch-outline" tone="warning" />
-        <Column flex={1}>
-          <Text variant="rowTitle" role="heading">
-            {title}
-          </Text>
-          <Text variant="bodySmall" color="muted">
-            {describeGroove(version)}
-          </Text>
-        </Column>
+        <GrooveHeading title={title} content={version} />
       </Row>
       <Text variant="bodySmall">
         {isDeleted

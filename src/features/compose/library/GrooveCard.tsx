@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import {
   Button,
   Card,
-  Column,
   Icon,
   IconButton,
   type IconName,
@@ -21,7 +20,7 @@ import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 import type { ColorName } from "@/theme";
 
 import { GroovePreview } from "../components/GroovePreview";
-import { describeGroove } from "../labels";
+import { GrooveHeading } from "./GrooveHeading";
 
 type SyncBadge = { label: string; icon: IconName; color: ColorName };
 
@@ -44,14 +43,7 @@ export function GrooveCard({ groove, onOpen, onPractise, onShowActions }: Groove
   return (
     <Card role="group" aria-label={name} style={styles.card}>
       <Row gap="sm" align="flex-start" style={styles.heading}>
-        <Column flex={1}>
-          <Text variant="titleSmall" role="heading">
-            {name}
-          </Text>
-          <Text variant="bodySmall" color="muted">
-            {describeGroove(groove)}
-          </Text>
-        </Column>
+        <GrooveHeading title={name} content={groove} />
         <IconButton icon="ellipsis-horizontal" label={`More for ${name}`} onPress={onShowActions} />
       </Row>
       {groove.syncState === "refused" && (
