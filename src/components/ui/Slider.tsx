@@ -1,7 +1,9 @@
 import NativeSlider from "@react-native-community/slider";
-import { StyleSheet } from "react-native";
+import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 
 import { type ColorName, sizes, useTheme } from "@/theme";
+
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type SliderProps = {
   /** The accessible name. */
@@ -20,6 +22,7 @@ type SliderProps = {
   onCommit?: (value: number) => void;
 };
 
+/** The outer view is the accessible element, because VoiceOver cannot adjust the library's. */
 export function Slider({
   label,
   value,
@@ -32,26 +35,46 @@ export function Slider({
   onCommit,
 }: SliderProps) {
   const { colors, scheme } = useTheme();
+
+  function adjustValue({ nativeEvent }: AccessibilityActionEvent) {
+    const change = nativeEvent.actionName === "increment" ? step : -step;
+    const nextValue = Math.min(max, Math.max(min, value + change));
+    onChange?.(nextValue);
+    onCommit?.(nextValue);
+  }
+
   return (
-    <NativeSlider
+    <View
+      accessible
+      // `role="slider"` does not set the adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
       aria-valuetext={valueText}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
-      step={step}
-      tapToSeek
-      thumbSize={24}
-      minimumTrackTintColor={colors[color]}
-      maximumTrackTintColor={colors.starEmpty}
-      thumbTintColor={scheme === "dark" ? colors.thumb : colors[color]}
-      onValueChange={onChange}
-      onSlidingComplete={onCommit}
-      style={styles.slider}
-    />
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={adjustValue}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          // iOS clamps a new `value` to the previous range.
+          key={`${min}:${max}`}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          thumbSize={24}
+          minimumTrackTintColor={colors[color]}
+          maximumTrackTintColor={colors.starEmpty}
+          thumbTintColor={scheme === "dark" ? colors.thumb : colors[color]}
+          onValueChange={onChange}
+          onSlidingComplete={onCommit}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 

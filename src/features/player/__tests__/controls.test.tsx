@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { getNativeSlider } from "@test/getNativeSlider";
 import type { TestServices } from "@test/testServices";
 import { pressButton } from "@test/pressButton";
 
@@ -20,14 +21,14 @@ function listSamples(services: TestServices) {
 
 test("the tempo slider shows the resulting BPM", async () => {
   await renderPlayer();
-  await fireEvent(screen.getByLabelText("Tempo"), "valueChange", 60);
+  await fireEvent(getNativeSlider("Tempo"), "valueChange", 60);
   expect(screen.getByText("48 BPM")).toBeOnTheScreen();
 });
 
 test("changing the tempo during a run restarts it", async () => {
   const { startRun, advanceTime } = await renderPlayer({ window: "tablet", hasKit: true });
   await startRun(2 * BAR_MS);
-  await fireEvent(screen.getByLabelText("Tempo"), "valueChange", 60);
+  await fireEvent(getNativeSlider("Tempo"), "valueChange", 60);
   await advanceTime(BEAT_MS);
   expect(screen.getByLabelText("Count-in beat 1")).toBeOnTheScreen();
   expect(screen.getByText("Bar 1 of 8")).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Settings } from "@/domain/settings/settings";
 import { selectSettings, updateSettings } from "@/store/settingsSlice";
+import { getNativeSlider } from "@test/getNativeSlider";
 import { renderApp } from "@test/renderApp";
 import { launchDevice } from "@test/testDevice";
 
@@ -62,13 +63,13 @@ test("Licences shows the samples' notice", async () => {
 describe("latency offset", () => {
   test("is -100 ms after a drag to the start of the slider", async () => {
     const app = await renderSettings();
-    await fireEvent(screen.getByLabelText("Latency offset"), "slidingComplete", 0);
+    await fireEvent(getNativeSlider("Latency offset"), "slidingComplete", 0);
     expect(await app.readStoredSettings()).toMatchObject({ latencyOffsetMs: -100 });
   });
 
   test("is stored when the slider moves without a drag", async () => {
     const { store } = await renderSettings();
-    await fireEvent(screen.getByLabelText("Latency offset"), "valueChange", 0);
+    await fireEvent(getNativeSlider("Latency offset"), "valueChange", 0);
     await waitFor(() => expect(selectSettings(store.getState()).latencyOffsetMs).toBe(-100), {
       timeout: 10_000,
     });

@@ -27,7 +27,7 @@ export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps
     onChange(nextOffsetMs);
   }
 
-  // TalkBack and keyboards move the slider without ending a drag.
+  // A hardware keyboard moves the slider without ending a drag.
   const commitRestingOffset = useEffectEvent(commitOffset);
   useEffect(() => {
     if (draggedOffsetMs === null) return;
