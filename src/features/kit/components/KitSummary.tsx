@@ -30,4 +30,5 @@ export function KitSummary({ kit }: { kit: KitIdentity }) {
   );
 }
 
-const styles = StyleSheet.create({ identity: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });
+// No `flexShrink`: Yoga would then ignore `flexBasis`, and never wrap the chip.
+const styles = StyleSheet.create({ identity: { flexGrow: 1, flexBasis: 180 } });
