@@ -25,13 +25,21 @@ export function Row({
   return <Column align={align} style={[{ flexDirection: "row", flexWrap }, style]} {...props} />;
 }
 
+type AdaptiveColumnsProps = {
+  first: ReactNode;
+  second: ReactNode;
+  /** Keeps one column even where two would fit. */
+  isStacked?: boolean;
+};
+
 /** Two stacks of cards: side by side where they fit, otherwise `second` follows `first`. */
-export function AdaptiveColumns({ first, second }: { first: ReactNode; second: ReactNode }) {
+export function AdaptiveColumns({ first, second, isStacked }: AdaptiveColumnsProps) {
   const { hasTwoColumns } = useWindowLayout();
   const gap = hasTwoColumns ? "lg" : "md";
-  const flex = hasTwoColumns ? 1 : undefined;
+  const isSideBySide = hasTwoColumns && !isStacked;
+  const flex = isSideBySide ? 1 : undefined;
   return (
-    <Column gap={gap} style={{ flexDirection: hasTwoColumns ? "row" : "column" }}>
+    <Column gap={gap} style={{ flexDirection: isSideBySide ? "row" : "column" }}>
       <Column gap={gap} flex={flex}>
         {first}
       </Column>

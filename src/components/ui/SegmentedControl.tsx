@@ -1,10 +1,13 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** With less window width for each segment, at the normal text size, widths follow the labels. */
+const MIN_EQUAL_SEGMENT_WIDTH = 120;
 
 type Segment<Value> = {
   value: Value;
@@ -29,6 +32,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasEqualWidths = width / fontScale >= options.length * MIN_EQUAL_SEGMENT_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -42,7 +47,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasEqualWidths && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={14} color={color} />}
             <Text variant="label" color={color} align="center" style={styles.label}>
@@ -74,6 +83,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
   },
+  equalWidth: { flexBasis: 0, paddingHorizontal: spacing.xxs },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));
