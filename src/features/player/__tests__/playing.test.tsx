@@ -75,6 +75,14 @@ describe.each(["portrait", "landscape", "tablet"] as const)("in the %s layout", 
   });
 });
 
+test("on a tablet, a run replaces the loop strip with the bar progress", async () => {
+  const { startRun } = await renderPlayer({ window: "tablet", hasKit: true });
+  expect(screen.queryByRole("progressbar", { name: "Bar" })).toBeNull();
+  await startRun();
+  expect(screen.queryByLabelText("Bars to loop")).toBeNull();
+  expect(screen.getByRole("progressbar", { name: "Bar" })).toBeOnTheScreen();
+});
+
 test("on a tablet, the second tap of a double tap on Start does not pause", async () => {
   const { advanceTime } = await renderPlayer({ window: "tablet", hasKit: true });
   await pressButton("Start");

@@ -14,11 +14,11 @@ export function CalibrationOffer({ player, isInHeader }: { player: Player; isInH
   if (player.isCalibrated) return null;
   return (
     <Touchable onPress={() => navigation.navigate("Calibration")} style={styles.offer}>
-      <Icon name="speedometer-outline" color="primary" />
+      <Icon name="ear-outline" color="primary" />
       <Text variant="label" color="primary" style={styles.label}>
         {isBrief
           ? "Calibrate"
-          : `Calibrate ${player.hasKit ? "your kit" : "the pads"} for fairer grades`}
+          : `Calibrate ${player.hasKit ? "your kit" : "the pads"} for fair grades`}
       </Text>
       <Icon name="chevron-forward" size={16} color="primary" />
     </Touchable>

@@ -8,8 +8,8 @@ import { formatCoursePosition } from "@/features/courses";
 import { useStackNavigation } from "@/routes";
 import { sizes } from "@/theme";
 
+import { useDeferredSnapshot } from "../hooks/useDeferredSnapshot";
 import type { Player } from "../hooks/usePlayer";
-import { useSnapshot } from "../hooks/useSnapshot";
 
 type PlayerHeaderProps = {
   player: Player;
@@ -27,10 +27,16 @@ export function PlayerHeader({ player, hasPosition, children }: PlayerHeaderProp
     <Row gap="md" style={styles.header}>
       <IconButton icon="close" label="Close lesson" onPress={navigation.goBack} />
       <Column flex={1}>
-        <Text variant="titleSmall" role="heading" numberOfLines={1}>
+        <Text
+          variant="titleSmall"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {title}
         </Text>
-        <Text variant="bodySmall" color="muted" numberOfLines={1}>
+        <Text variant="bodySmall" color="muted" numberOfLines={1} ellipsizeMode="middle">
           {hasPosition ? <Position player={player} /> : origin}
         </Text>
       </Column>
@@ -40,8 +46,7 @@ export function PlayerHeader({ player, hasPosition, children }: PlayerHeaderProp
 }
 
 function Position({ player: { lesson, run } }: { player: Player }) {
-  const bar = useSnapshot(run.position, "bar");
-  const tempoPct = useSnapshot(run.position, "tempoPct");
+  const { bar, tempoPct } = useDeferredSnapshot(run.position);
   return `Bar ${bar} of ${lesson.bars} · ${Math.round(getPlayedBpm(lesson.bpm, tempoPct))} BPM`;
 }
 

@@ -2,7 +2,7 @@ import { type ReactNode, useSyncExternalStore } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button, Column, Row, Text } from "@/components/ui";
-import { spacing } from "@/theme";
+import { spacing, useWindowLayout } from "@/theme";
 
 import type { Player } from "../hooks/usePlayer";
 import type { SheetName } from "../hooks/usePlayerSheets";
@@ -23,8 +23,9 @@ type ScoreToolbarProps = {
 
 /** The top row of the score card: the bar number, buttons that open sheets, and Listen. */
 export function ScoreToolbar({ player, leading, sheets }: ScoreToolbarProps) {
+  const { isTablet } = useWindowLayout();
   return (
-    <Row gap="lg" style={styles.toolbar}>
+    <Row gap={isTablet ? "xl" : "lg"} style={styles.toolbar}>
       <Column flex={1} align="flex-start">
         {leading ?? <BarLabel player={player} />}
       </Column>

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Column, IconButton, Row } from "@/components/ui";
@@ -13,14 +14,28 @@ import { ScorePanel } from "../components/ScorePanel";
 import { CompactTimingMeter, TimingMeter } from "../components/TimingMeter";
 import type { Player } from "../hooks/usePlayer";
 
+/** From this width, a loop's status fits the header, and the staff gains the height of its row. */
+const MIN_HEADER_STATUS_WIDTH = 840;
+
 /** A phone during a run: the music and the pads, and no control except Pause. */
 export function PhoneRunLayout({ player }: { player: Player }) {
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, width } = useWindowLayout();
   const isDisconnected = player.pauseReason === "disconnection";
+  const isStatusInHeader = width >= MIN_HEADER_STATUS_WIDTH;
+  const loopStatus = player.isLooping && (
+    <View style={styles.repetitions}>
+      <RepetitionStatus player={player} />
+    </View>
+  );
   return (
     <Column flex={1} gap="sm">
       <PlayerHeader player={player} hasPosition>
-        {isLandscape && <CompactReadouts run={player.run} />}
+        {isStatusInHeader && loopStatus}
+        {isLandscape && (
+          <View style={styles.readouts}>
+            <CompactReadouts run={player.run} />
+          </View>
+        )}
         {isDisconnected ? (
           <IconButton
             icon="stop"
@@ -38,7 +53,11 @@ export function PhoneRunLayout({ player }: { player: Player }) {
         )}
       </PlayerHeader>
       {isDisconnected && <PlayerNotices player={player} />}
-      {isLandscape ? <LandscapeBody player={player} /> : <PortraitBody player={player} />}
+      {isLandscape ? (
+        <LandscapeBody player={player} loopStatus={!isStatusInHeader && loopStatus} />
+      ) : (
+        <PortraitBody player={player} />
+      )}
     </Column>
   );
 }
@@ -55,7 +74,9 @@ function PortraitBody({ player }: { player: Player }) {
         style={styles.portraitScore}
       />
       {player.hasPads ? (
-        <PlayerPads player={player} />
+        <View style={styles.portraitPads}>
+          <PlayerPads player={player} />
+        </View>
       ) : (
         <TimingMeter run={run} profile={options.profile} />
       )}
@@ -63,21 +84,21 @@ function PortraitBody({ player }: { player: Player }) {
   );
 }
 
-function LandscapeBody({ player }: { player: Player }) {
+function LandscapeBody({ player, loopStatus }: { player: Player; loopStatus: ReactNode }) {
   const { run, options } = player;
   return (
     <>
       <ScorePanel player={player} />
       <Row gap="xl">
-        <Column flex={1} gap="md">
+        <Column flex={1}>
           <BarProgress player={player} />
-          {!player.hasPads && <CompactTimingMeter run={run} profile={options.profile} />}
         </Column>
-        {player.isLooping && (
-          <View style={styles.repetitions}>
-            <RepetitionStatus player={player} />
-          </View>
+        {!player.hasPads && (
+          <Column flex={1}>
+            <CompactTimingMeter run={run} profile={options.profile} />
+          </Column>
         )}
+        {loopStatus}
       </Row>
       {player.hasPads && (
         <View style={styles.landscapePads}>
@@ -90,6 +111,9 @@ function LandscapeBody({ player }: { player: Player }) {
 
 const styles = StyleSheet.create({
   portraitScore: { minHeight: 260 },
-  repetitions: { width: 320 },
+  // Not `flex: 1`: Yoga, unlike CSS, would add a flex share to the minHeight of the score.
+  portraitPads: { height: "44%", flexShrink: 1 },
+  repetitions: { width: 272 },
+  readouts: { minWidth: 176, alignItems: "flex-end" },
   landscapePads: { height: "26%" },
 });

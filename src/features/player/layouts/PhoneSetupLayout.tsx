@@ -22,12 +22,18 @@ import type { Player } from "../hooks/usePlayer";
 /** More pads than this do not fit one row, and appear only once the run starts. */
 const MAX_WARM_UP_PAD_COUNT = 5;
 
+/** In a shorter portrait window, the warm-up pads would push the tempo slider out of view. */
+const MIN_WARM_UP_PORTRAIT_HEIGHT = 640;
+
 /** A phone before a run and while it is paused. */
 export function PhoneSetupLayout({ player }: { player: Player }) {
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, height } = useWindowLayout();
   const isPaused = player.status === "paused";
   const hasWarmUpPads =
-    !isPaused && player.hasPads && player.padVoices.length <= MAX_WARM_UP_PAD_COUNT;
+    !isPaused &&
+    player.hasPads &&
+    player.padVoices.length <= MAX_WARM_UP_PAD_COUNT &&
+    (isLandscape || height >= MIN_WARM_UP_PORTRAIT_HEIGHT);
   const toolbar = (
     <ScoreToolbar
       sheets={["drumKey"]}
@@ -40,7 +46,7 @@ export function PhoneSetupLayout({ player }: { player: Player }) {
       {isPaused && player.options.isSpeedBuilderOn && <RepetitionStatus player={player} />}
       {isPaused && (
         <Text variant="caption" color="muted">
-          A new loop, tempo or profile starts the run again.
+          A new loop, tempo or profile restarts the run.
         </Text>
       )}
       <LoopStrip player={player} />

@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/ui";
-import { useWindowLayout } from "@/theme";
+import { spacing, useWindowLayout } from "@/theme";
 
 import { BarProgress } from "../components/BarProgress";
 import { CalibrationOffer } from "../components/CalibrationOffer";
@@ -14,7 +14,6 @@ import { RepetitionStatus } from "../components/RepetitionStatus";
 import { ScorePanel } from "../components/ScorePanel";
 import { ScoreToolbar } from "../components/ScoreToolbar";
 import { TabletTransport } from "../components/TabletTransport";
-import { CompactTimingMeter } from "../components/TimingMeter";
 import type { Player } from "../hooks/usePlayer";
 import { TabletControls } from "./TabletControls";
 
@@ -22,19 +21,21 @@ const MIN_FULL_READOUTS_WIDTH = 800;
 
 /** One layout for every status, so that the line being read stays still when a run starts. */
 export function TabletLayout({ player }: { player: Player }) {
-  const { lesson, run, options } = player;
+  const { lesson, status } = player;
   const toolbar = (
-    <ScoreToolbar
-      player={player}
-      leading={player.isLooping ? <RepetitionStatus player={player} /> : undefined}
-      sheets={lesson.courseId ? ["introduction", "options", "drumKey"] : ["options", "drumKey"]}
-    />
+    <View style={styles.toolbar}>
+      <ScoreToolbar
+        player={player}
+        leading={player.isLooping ? <RepetitionStatus player={player} /> : undefined}
+        sheets={lesson.courseId ? ["introduction", "options", "drumKey"] : ["options", "drumKey"]}
+      />
+    </View>
   );
 
   return (
     <Column flex={1} gap="md">
       <PlayerHeader player={player}>
-        {player.isRunning || player.isCalibrated ? (
+        {status !== "ready" || player.isCalibrated ? (
           <HeaderReadouts player={player} />
         ) : (
           <CalibrationOffer player={player} isInHeader />
@@ -43,15 +44,7 @@ export function TabletLayout({ player }: { player: Player }) {
       </PlayerHeader>
       {!player.isRunning && <PlayerNotices player={player} />}
       <ScorePanel player={player} header={toolbar} />
-      <BarProgress player={player} />
-      {player.hasPads ? (
-        <PadArea player={player} />
-      ) : (
-        <>
-          <CompactTimingMeter run={run} profile={options.profile} />
-          <TabletControls player={player} />
-        </>
-      )}
+      {player.hasPads ? <PadArea player={player} /> : <TabletControls player={player} />}
     </Column>
   );
 }
@@ -67,9 +60,12 @@ function PadArea({ player }: { player: Player }) {
   return (
     <Column gap="md" style={styles.padArea}>
       {player.isRunning ? (
-        <Row justify="center">
-          <TabletTransport player={player} />
-        </Row>
+        <>
+          <BarProgress player={player} />
+          <Row justify="center">
+            <TabletTransport player={player} />
+          </Row>
+        </>
       ) : (
         <TabletControls player={player} />
       )}
@@ -78,4 +74,7 @@ function PadArea({ player }: { player: Player }) {
   );
 }
 
-const styles = StyleSheet.create({ padArea: { height: "37%", minHeight: 250 } });
+const styles = StyleSheet.create({
+  toolbar: { paddingVertical: spacing.xs + spacing.xxs },
+  padArea: { height: "34%", minHeight: 250 },
+});
