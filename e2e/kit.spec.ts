@@ -79,7 +79,7 @@ test("a kit is picked, checked and calibrated, and reconnects calibrated after a
   page,
 }) => {
   await launchAsGuest(page);
-  await getButton(page, /Kit: None/).click();
+  await getButton(page, /No kit · Connect/).click();
   await plugInKit(page);
   await getButton(page, /^TD-17/).click();
   await expect(page.getByText("Play your kick")).toBeVisible();

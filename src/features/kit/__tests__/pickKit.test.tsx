@@ -7,7 +7,7 @@ import { pressButton, renderKitApp } from "./renderKitApp";
 
 async function openKitConnect() {
   const app = await renderKitApp();
-  await pressButton(/Kit: None/);
+  await pressButton(/No kit · Connect/);
   return app;
 }
 

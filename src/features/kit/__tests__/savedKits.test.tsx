@@ -38,7 +38,7 @@ test("a forgotten kit is removed, and no longer connects by itself", async () =>
   await restartApp();
 
   expect(getProfiles()).toEqual([]);
-  expect(await screen.findByText(/Kit: None/)).toBeOnTheScreen();
+  expect(await screen.findByText(/No kit · Connect/)).toBeOnTheScreen();
 });
 
 test("Reset restores the preset", async () => {

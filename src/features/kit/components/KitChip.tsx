@@ -5,7 +5,7 @@ import { selectHasChosenPads } from "@/store/kitSlice";
 
 import { useConnectedSource } from "../hooks/useKitState";
 
-/** Shows Connected, Pads or None, and opens Kit Connect. */
+/** Shows the input (a kit, the pads or none), and opens Kit Connect. */
 export function KitChip() {
   const navigation = useStackNavigation();
   const source = useConnectedSource();
@@ -20,6 +20,6 @@ export function KitChip() {
   return hasChosenPads ? (
     <Chip label="Pads · Connect a kit" dotColor="early" onPress={openKitConnect} />
   ) : (
-    <Chip label="Kit: None · Connect" dotColor="muted" onPress={openKitConnect} />
+    <Chip label="No kit · Connect one" dotColor="muted" onPress={openKitConnect} />
   );
 }

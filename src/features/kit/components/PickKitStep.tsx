@@ -89,7 +89,7 @@ export function PickKitStep({ onConnected }: { onConnected: (source: KitSource) 
           )}
           {savedKitCount > 0 && (
             <ListItem
-              icon="albums-outline"
+              icon="bookmarks-outline"
               title="Saved kits"
               subtitle={formatCount(savedKitCount, "kit")}
               onPress={() => navigation.navigate("SavedKits")}

@@ -56,18 +56,13 @@ export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: 
 }
 
 /** Two columns in landscape only: set-up has too little content for two on an upright tablet. */
-export function SetupColumns({ first, second }: ComponentProps<typeof AdaptiveColumns>) {
-  if (useWindowLayout().isLandscape) return <AdaptiveColumns first={first} second={second} />;
-  return (
-    <>
-      {first}
-      {second}
-    </>
-  );
+export function SetupColumns(props: ComponentProps<typeof AdaptiveColumns>) {
+  const { isLandscape } = useWindowLayout();
+  return <AdaptiveColumns {...props} isStacked={!isLandscape} />;
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   footerActions: { width: "100%", maxWidth: sizes.readingWidth, alignSelf: "center" },
-  footerAction: { flexGrow: 1, flexShrink: 1, minWidth: "40%" },
+  footerAction: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
 });

@@ -23,7 +23,7 @@ export function KitSection({ settings, onChange }: SectionProps) {
         onPress={() => navigation.navigate("SavedKits")}
       />
       <ListItem
-        icon="timer-outline"
+        icon="ear-outline"
         title="Calibration"
         subtitle={
           calibrationMs === null ? "Not measured yet" : `${Math.round(calibrationMs)} ms · ${name}`
