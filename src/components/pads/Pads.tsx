@@ -68,12 +68,15 @@ export function Pads({ voices, onHit, style, ref }: PadsProps) {
   }
 
   function handleTouches({ nativeEvent }: GestureResponderEvent) {
+    // iOS repeats all changed touches in one event for each view that was hit.
+    const newTouches = nativeEvent.changedTouches.filter(
+      ({ identifier, timestamp }) => timestampByTouchIdRef.current.get(identifier) !== timestamp,
+    );
+    if (newTouches.length === 0) return;
     // `onLayout` does not fire when only an ancestor moves.
     measureOrigin();
     const origin = originRef.current;
-    for (const { identifier, timestamp, pageX, pageY } of nativeEvent.changedTouches) {
-      // iOS repeats all changed touches in one event for each view that was hit.
-      if (timestampByTouchIdRef.current.get(identifier) === timestamp) continue;
+    for (const { identifier, timestamp, pageX, pageY } of newTouches) {
       timestampByTouchIdRef.current.set(identifier, timestamp);
       const frame = findPadAt(frames, pageX - origin.pageX, pageY - origin.pageY);
       if (frame) playPad(frame.voice, resolveTimestamp(timestamp, clock.getTimeMs()));

@@ -8,15 +8,13 @@ import { getLayerStyle } from "./layerStyle";
 
 type LayerPathsProps = { layers: Layer[]; color?: string };
 
-export const LayerPaths = memo(function LayerPaths({ layers, color }: LayerPathsProps) {
+/** Its props are primitives, so a hit renders only the paths that it changes. */
+const LayerPath = memo(function LayerPath({ color, ...layer }: Layer & { color?: string }) {
   const { colors, scheme } = useTheme();
-  const palette = { colors, color, isDark: scheme === "dark" };
-  return layers.map((layer) => (
-    <Path
-      key={getLayerKey(layer)}
-      testID={getLayerKey(layer)}
-      d={layer.pathData}
-      {...getLayerStyle(layer, palette)}
-    />
-  ));
+  const style = getLayerStyle(layer, { colors, color, isDark: scheme === "dark" });
+  return <Path testID={getLayerKey(layer)} d={layer.pathData} {...style} />;
+});
+
+export const LayerPaths = memo(function LayerPaths({ layers, color }: LayerPathsProps) {
+  return layers.map((layer) => <LayerPath key={getLayerKey(layer)} {...layer} color={color} />);
 });

@@ -37,8 +37,8 @@ test("a hit renders no text except the readouts and the timing meter", async () 
   const { advanceTime } = await renderRunBeforeHit();
   await advanceTime(BEAT_MS / 2);
   expect(jest.mocked(Text).mock.calls.map(([{ children }]) => children)).toEqual([
-    ...["In time", "On time on average", "Early", "Late"],
     ...["100%", "7 in a row", "Perfect"],
+    ...["In time", "On time on average", "Early", "Late"],
   ]);
 });
 

@@ -5,15 +5,14 @@ import { PASS_ACCURACY } from "@/domain/grading/score";
 import { isBarInRange } from "@/domain/lesson/barRange";
 import { type ColorName, radii, useTheme } from "@/theme";
 
+import { useDeferredSnapshot } from "../hooks/useDeferredSnapshot";
 import type { Player } from "../hooks/usePlayer";
-import { useSnapshot } from "../hooks/useSnapshot";
 
 /** One segment for each bar, colored by how that bar was last played. */
 export function BarProgress({ player }: { player: Player }) {
   const { colors } = useTheme();
   const { run, lesson, options, status } = player;
-  const currentBar = useSnapshot(run.position, "bar");
-  const barAccuracies = useSnapshot(run.position, "barAccuracies");
+  const { bar: currentBar, barAccuracies } = useDeferredSnapshot(run.position);
 
   function getSegmentColor(bar: number, accuracy: number | null): ColorName {
     if (bar === currentBar && status !== "ready") return "brass";

@@ -1,4 +1,3 @@
-import { startTransition, useLayoutEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Column, Row, Text } from "@/components/ui";
@@ -8,18 +7,14 @@ import { getPlayedBpm } from "@/domain/run/tempo";
 import type { LastGrade, Run } from "@/domain/run/types";
 import type { ColorName } from "@/theme";
 
+import { useDeferredSnapshot } from "../hooks/useDeferredSnapshot";
 import { useSnapshot } from "../hooks/useSnapshot";
 
 const NO_VALUE = "–";
 const MIN_SHOWN_STREAK_COUNT = 2;
 
-/** Updates in a transition, so that a hit's notehead is colored before any text is laid out. */
 function useReadouts({ readouts }: Run) {
-  const [{ accuracy, ...others }, setSnapshot] = useState(readouts.getSnapshot);
-  useLayoutEffect(
-    () => readouts.subscribe(() => startTransition(() => setSnapshot(readouts.getSnapshot()))),
-    [readouts],
-  );
+  const { accuracy, ...others } = useDeferredSnapshot(readouts);
   return { ...others, accuracyText: accuracy === null ? null : formatAccuracy(accuracy) };
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { Card, Column, Row, Text } from "@/components/ui";
@@ -52,7 +52,10 @@ function useRecentOffsets(run: Run): number[] {
       if (!lastGrade) return setOffsetsMs([]);
       const { offsetMs } = lastGrade;
       if (offsetMs === null) return;
-      setOffsetsMs((current) => [offsetMs, ...current].slice(0, RECENT_HIT_COUNT));
+      // The transition lets the notehead be colored first.
+      startTransition(() =>
+        setOffsetsMs((current) => [offsetMs, ...current].slice(0, RECENT_HIT_COUNT)),
+      );
     });
   }, [run]);
   return offsetsMs;

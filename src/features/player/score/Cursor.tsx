@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
@@ -22,7 +23,7 @@ function getTrack({ locateBar, scale }: Arrangement, barIndex: number) {
   return { barIndex, startX, endX, keyframes, height: layout.frame.height * scale };
 }
 
-export function Cursor({ arrangement, barIndex, position }: CursorProps) {
+export const Cursor = memo(function Cursor({ arrangement, barIndex, position }: CursorProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const currentTrack = getTrack(arrangement, barIndex);
@@ -47,7 +48,7 @@ export function Cursor({ arrangement, barIndex, position }: CursorProps) {
       <View style={styles.line} />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   cursor: {

@@ -12,6 +12,7 @@ import type { Run } from "@/domain/run/types";
 import { createStylesHook, radii, spacing } from "@/theme";
 
 import { useSnapshot } from "../hooks/useSnapshot";
+import type { System } from "./arrangement";
 import { Cursor } from "./Cursor";
 import { LoopDragArea } from "./LoopDragArea";
 import { SystemView } from "./SystemView";
@@ -45,13 +46,20 @@ export function LiveScore({
   const { width, height, onLayout } = useMeasuredSize();
   const anchorSource = (listenPlayback ?? run).anchor;
   const anchor = useSyncExternalStore(anchorSource.subscribe, anchorSource.getSnapshot);
-  const bar = useSnapshot(run.position, "bar");
+  // With an anchor the bar is unused, and its change at a barline must cause no render.
+  const bar = useSyncExternalStore(run.position.subscribe, () =>
+    anchor ? 1 : run.position.getSnapshot().bar,
+  );
   const tempoPct = useSnapshot(run.position, "tempoPct");
-  const { order, barIndex, position } = usePlayhead(lesson, anchor, { loop, bar });
+  const { order, barIndex, isNearBarline, position } = usePlayhead(lesson, anchor, { loop, bar });
   const isRunning = anchor !== null && !listenPlayback;
   const arrangement = useArrangement(lesson, { ...captions, order, width, height, isRunning });
   const systems = useMemo(() => arrangement?.listSystems(barIndex) ?? [], [arrangement, barIndex]);
   const findBarAt = arrangement?.findBarAt;
+
+  /** An early hit for the first note of a bar arrives while that bar is still the next one. */
+  const hasGrades = (system: System) =>
+    !listenPlayback && (system.hasGrades || (isNearBarline && system.isInView));
 
   const renderSystems = (selection?: BarRange) =>
     arrangement &&
@@ -64,7 +72,7 @@ export function LiveScore({
         playedRange={order.range}
         selection={selection}
         run={run}
-        hasGrades={!listenPlayback}
+        hasGrades={hasGrades(system)}
         tickDurationMs={getTickDurationMs(lesson.timeSig, getPlayedBpm(lesson.bpm, tempoPct))}
         practisedVoices={practisedVoices}
       />

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Animated, {
   type SharedValue,
@@ -24,12 +25,11 @@ type SystemViewProps = Omit<LiveBarProps, "layout"> & {
 };
 
 /** Follows its keyframes on the UI thread, so that it moves in the same frame as the cursor. */
-export function SystemView({
+export const SystemView = memo(function SystemView({
   system,
   position,
   playedRange,
   selection,
-  hasGrades,
   ...barProps
 }: SystemViewProps) {
   const styles = useStyles();
@@ -49,12 +49,12 @@ export function SystemView({
             selection && isBarInRange(layout.bar.number, selection) && styles.selectedBar,
           ]}
         >
-          <LiveBar {...barProps} layout={layout} hasGrades={hasGrades && system.hasGrades} />
+          <LiveBar {...barProps} layout={layout} />
         </View>
       ))}
     </Animated.View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   system: {

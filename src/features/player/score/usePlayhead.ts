@@ -2,23 +2,27 @@ import { useEffect, useLayoutEffect, useMemo, useSyncExternalStore } from "react
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
-import { METERS } from "@/domain/lesson/meter";
+import { METERS, TICKS_PER_QUARTER } from "@/domain/lesson/meter";
 import type { BarRange, Pattern } from "@/domain/lesson/types";
 import type { TimelineAnchor } from "@/domain/run/anchor";
-import { createObservable } from "@/domain/run/observable";
+import { createObservable, isShallowEqual } from "@/domain/run/observable";
 import { useServices } from "@/services/ServicesContext";
 
 import type { PlayOrder } from "./arrangement";
 import { animatePosition, getPosition } from "./playheadPosition";
 
-const BAR_POLL_INTERVAL_MS = 30;
+const BAR_POLL_INTERVAL_MS = 20;
+
+/** Half a sixteenth note: this far from a barline, no note is due. */
+const BARLINE_MARGIN_TICKS = TICKS_PER_QUARTER / 8;
 
 /** Where the playhead rests while there is no anchor. */
 type RestingPoint = { loop: BarRange | undefined; bar: number };
 
 /**
- * Follows `anchor`. `position` is animated on the UI thread and causes no render. `barIndex`, its
- * integer part, renders once a bar.
+ * Follows `anchor`. `position` is animated on the UI thread and causes no render. No render
+ * coincides with a downbeat: `barIndex`, the integer part of `position`, changes one margin after
+ * the barline. On a loop, `isNearBarline` holds from one margin before the barline until then.
  */
 export function usePlayhead(
   pattern: Pattern,
@@ -30,7 +34,8 @@ export function usePlayhead(
   const order = usePlayOrder(pattern, anchor, restingPoint.loop);
   const { firstBar, lastBar } = order.range;
   const restingBarIndex = Math.max(firstBar, Math.min(restingPoint.bar, lastBar)) - firstBar;
-  const barIndex = useMovingBarIndex(anchor, ticksPerBar) ?? restingBarIndex;
+  const { movingBarIndex, isNearBarline } = useMovingBar(anchor, ticksPerBar);
+  const barIndex = movingBarIndex ?? restingBarIndex;
   const position = useSharedValue(barIndex);
 
   // The animation restarts from the clock in each bar, so that no error accumulates.
@@ -40,7 +45,7 @@ export function usePlayhead(
       scheduleOnUI(animatePosition, position, anchor, ticksPerBar, Date.now() - clock.getTimeMs());
   }, [anchor, barIndex, clock, position, ticksPerBar]);
 
-  return { order, barIndex, position };
+  return { order, barIndex, isNearBarline, position };
 }
 
 function usePlayOrder(
@@ -58,18 +63,28 @@ function usePlayOrder(
   );
 }
 
-function useMovingBarIndex(anchor: TimelineAnchor | null, ticksPerBar: number): number | null {
+function getMovingBar(anchor: TimelineAnchor | null, ticksPerBar: number, timeMs: number) {
+  if (!anchor) return { movingBarIndex: null, isNearBarline: false };
+  const marginMs = BARLINE_MARGIN_TICKS * anchor.tickDurationMs;
+  const movingBarIndex = Math.floor(getPosition(anchor, ticksPerBar, timeMs - marginMs));
+  const upcomingPosition = getPosition(anchor, ticksPerBar, timeMs + marginMs);
+  return {
+    movingBarIndex,
+    isNearBarline: anchor.isLooping && upcomingPosition >= movingBarIndex + 1,
+  };
+}
+
+function useMovingBar(anchor: TimelineAnchor | null, ticksPerBar: number) {
   const { clock } = useServices();
-  const barIndex = useMemo(
-    () =>
-      createObservable(anchor && Math.floor(getPosition(anchor, ticksPerBar, clock.getTimeMs()))),
+  const movingBar = useMemo(
+    () => createObservable(getMovingBar(anchor, ticksPerBar, clock.getTimeMs()), isShallowEqual),
     [anchor, clock, ticksPerBar],
   );
   useEffect(() => {
     if (!anchor) return;
-    const update = () =>
-      barIndex.setSnapshot(Math.floor(getPosition(anchor, ticksPerBar, clock.getTimeMs())));
-    return clock.startInterval(update, BAR_POLL_INTERVAL_MS);
-  }, [anchor, barIndex, clock, ticksPerBar]);
-  return useSyncExternalStore(barIndex.subscribe, barIndex.getSnapshot);
+    const updateBar = () =>
+      movingBar.setSnapshot(getMovingBar(anchor, ticksPerBar, clock.getTimeMs()));
+    return clock.startInterval(updateBar, BAR_POLL_INTERVAL_MS);
+  }, [anchor, movingBar, clock, ticksPerBar]);
+  return useSyncExternalStore(movingBar.subscribe, movingBar.getSnapshot);
 }

@@ -126,6 +126,25 @@ test("a one-bar loop previews its next repetition without grades", async () => {
   expect(listBarLabels()).toEqual(["Bar 3: Snare late", "Bar 3: Snare"]);
 });
 
+test("a barline causes no render while its downbeat is due", async () => {
+  const pattern = parsePattern("snare | . x . . |\n\n".repeat(2));
+  const { advanceTime, onRender } = await renderScore({ pattern });
+  await advanceTime(BAR_MS - 4 * FRAME_MS);
+  onRender.mockClear();
+
+  await advanceTime(5 * FRAME_MS);
+
+  expect(onRender).not.toHaveBeenCalled();
+});
+
+test("on a loop, an early hit for a downbeat shows before the barline", async () => {
+  const { playHits } = await renderScore({ loop: { firstBar: 1, lastBar: 4 } });
+
+  await act(async () => playHits([{ voice: "snare", timeMs: BAR_MS - 35 }]));
+
+  expect(listBarLabels()).toContain("Bar 2: Snare early");
+});
+
 test("a rotation keeps the bar and its grades", async () => {
   const { playHits } = await renderScore();
   await act(async () => playHits([{ voice: "snare", timeMs: 2 * BAR_MS + 60 }]));
