@@ -1,16 +1,17 @@
-import type { Page } from "@playwright/test";
-
 import { launchSignedIn, signIn } from "./support/account";
-import { getButton, launchAsGuest, openScreen, openTab, restartApp } from "./support/app";
+import {
+  confirmAction,
+  getButton,
+  launchAsGuest,
+  openScreen,
+  openTab,
+  restartApp,
+} from "./support/app";
+import { buyYearlyPlan, expirePro } from "./support/billing";
 import { expect, test } from "./support/fixtures";
 import { closeIntroduction } from "./support/player";
 
 const ACTIVE_PLAN = "Stickwise Pro · Yearly";
-
-async function buyYearlyPlan(page: Page) {
-  await getButton(page, /^Buy yearly/).click();
-  await getButton(page, "Continue").click();
-}
 
 test("acceptance 10: a Pro purchase unlocks Expert and course 2 without a restart", async ({
   page,
@@ -38,7 +39,7 @@ test("a lapse reaches the account's other device", async ({ page, secondPage }) 
   await openScreen(secondPage, "Settings");
   await expect(secondPage.getByText(ACTIVE_PLAN)).toBeVisible();
 
-  await page.evaluate(() => window.stickwiseDev.billing.expireSubscription());
+  await expirePro(page);
 
   await expect(secondPage.getByText("Renew Stickwise Pro")).toBeVisible();
 });
@@ -48,8 +49,7 @@ test("a recreated account gets the deleted account's purchase", async ({ page, s
   await openScreen(page, "Paywall");
   await Promise.all([page.waitForResponse("**/v1/purchases"), buyYearlyPlan(page)]);
   await openScreen(page, "Settings");
-  await getButton(page, /^Delete account/).click();
-  await page.getByRole("dialog").getByRole("button", { name: "Delete account" }).click();
+  await confirmAction(page, "Delete account");
 
   await getButton(page, "Sign in").click();
   await signIn(page, email);

@@ -9,6 +9,12 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
+/** Presses a row, and then the button of the same name in its confirmation. */
+export async function confirmAction(page: Page, name: string) {
+  await getButton(page, name).click();
+  await page.getByRole("dialog").getByRole("button", { name }).click();
+}
+
 /** Opens a fresh install, up to Welcome. */
 export async function launchApp(page: Page) {
   await page.goto("/");
