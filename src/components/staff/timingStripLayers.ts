@@ -1,5 +1,6 @@
 // The strip under the staff has a line at each written onset and a dot where each hit fell.
 import type { BarGrades, Grade } from "@/domain/grading/types";
+import { clamp } from "@/domain/math/clamp";
 import { groupByTick } from "@/domain/notation/bars";
 import { TIMING_STRIP_HEIGHT } from "@/domain/notation/frame";
 import { type BarLayout, getTickX } from "@/domain/notation/layoutBar";
@@ -51,10 +52,7 @@ export function listHitDotLayers(
   if (!strip) return [];
 
   const createDot = (ink: Grade, tick: number, yOffset: number): Layer => {
-    const x = Math.max(
-      strip.left + DOT_RADIUS,
-      Math.min(getTickX(layout, tick), strip.right - DOT_RADIUS),
-    );
+    const x = clamp(getTickX(layout, tick), strip.left + DOT_RADIUS, strip.right - DOT_RADIUS);
     const y = (strip.top + strip.bottom) / 2 + yOffset;
     return { ink, paint: "filled", pathData: traceCircle(x, y, DOT_RADIUS) };
   };

@@ -1,6 +1,7 @@
 import NativeSlider from "@react-native-community/slider";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 
+import { clamp } from "@/domain/math/clamp";
 import { type ColorName, sizes, useTheme } from "@/theme";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -38,7 +39,7 @@ export function Slider({
 
   function adjustValue({ nativeEvent }: AccessibilityActionEvent) {
     const change = nativeEvent.actionName === "increment" ? step : -step;
-    const nextValue = Math.min(max, Math.max(min, value + change));
+    const nextValue = clamp(value + change, min, max);
     onChange?.(nextValue);
     onCommit?.(nextValue);
   }

@@ -1,3 +1,4 @@
+import { sumBy } from "../math/sum";
 import type { LessonState, ProgressByLesson } from "../progress/types";
 import type { Course, Lesson } from "./types";
 
@@ -28,10 +29,7 @@ export function countStars(
   lessonIds: readonly string[],
   progressByLesson: ProgressByLesson,
 ): number {
-  return lessonIds.reduce(
-    (total, lessonId) => total + (progressByLesson[lessonId]?.bestStars ?? 0),
-    0,
-  );
+  return sumBy(lessonIds, (lessonId) => progressByLesson[lessonId]?.bestStars ?? 0);
 }
 
 /** Returns the passed lesson with the lowest best accuracy, among those that can be played. */

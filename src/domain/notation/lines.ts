@@ -1,4 +1,5 @@
 import type { BarRange, Pattern } from "../lesson/types";
+import { sumBy } from "../math/sum";
 import { type BarSigns, engraveOpening } from "./barSigns";
 import type { EngravedBar } from "./engraveBar";
 import type { Frame } from "./frame";
@@ -36,7 +37,7 @@ export function getMinLineWidth(lines: Line[]): number {
     const musicWidths = line.map(
       (item) => getMinBarWidth(item.engravedBar, item.signs) - getOpeningWidth(item),
     );
-    return sumOpeningWidths(line) + line.length * Math.max(...musicWidths);
+    return sumBy(line, getOpeningWidth) + line.length * Math.max(...musicWidths);
   });
   return Math.max(...lineWidths);
 }
@@ -55,7 +56,7 @@ export function layoutLine(
   width: number,
   frame: Frame,
 ): BarLayout[] {
-  const openingWidth = sumOpeningWidths(line);
+  const openingWidth = sumBy(line, getOpeningWidth);
   const musicWidth = Math.max(
     (width - openingWidth) / barsPerLine,
     (getMinLineWidth([line]) - openingWidth) / line.length,
@@ -72,8 +73,4 @@ export function layoutLine(
 
 function getOpeningWidth({ engravedBar, signs }: Line[number]): number {
   return engraveOpening(engravedBar.bar, signs).width;
-}
-
-function sumOpeningWidths(line: Line): number {
-  return line.reduce((sum, item) => sum + getOpeningWidth(item), 0);
 }

@@ -1,4 +1,5 @@
 import { floorAccuracy } from "../grading/labels";
+import { clamp } from "../math/clamp";
 import type { WeekSummary } from "./weeks";
 
 const AXIS_STEP = 10;
@@ -26,8 +27,8 @@ export function getAccuracyAxis(weeks: readonly WeekSummary[]): { min: number; m
   const accuracies = listAccuracies(weeks);
   const upperLimit = Math.ceil((Math.max(...accuracies) + AXIS_MARGIN) / AXIS_STEP) * AXIS_STEP;
   const lowerLimit = Math.floor((Math.min(...accuracies) - AXIS_MARGIN) / AXIS_STEP) * AXIS_STEP;
-  const max = Math.min(100, Math.max(MIN_AXIS_SPAN, upperLimit));
-  return { min: Math.max(0, Math.min(lowerLimit, max - MIN_AXIS_SPAN)), max };
+  const max = clamp(upperLimit, MIN_AXIS_SPAN, 100);
+  return { min: clamp(lowerLimit, 0, max - MIN_AXIS_SPAN), max };
 }
 
 /** Returns the inclusive index ranges of consecutive weeks that have an accuracy. */

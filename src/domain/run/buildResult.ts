@@ -1,5 +1,6 @@
 import { countGrades, getAccuracy, getStars, PASS_ACCURACY } from "../grading/score";
 import { listDrumTimings } from "../grading/statistics";
+import { sumBy } from "../math/sum";
 import { type Attempt, scoreRepetition } from "./attempt";
 import type { RunPlan } from "./plan";
 import type { PlayedBar, RepetitionScore, RunResult } from "./result";
@@ -66,9 +67,9 @@ export function buildResult(
     perDrum: listDrumTimings(playedBars.flatMap((bar) => bar.notes)),
     repetitions,
     playedBars,
-    hitCount: playedBars.reduce((sum, bar) => sum + bar.hits.length, 0),
+    hitCount: sumBy(playedBars, (bar) => bar.hits.length),
     strayCount: attempt.strayCount,
-    falseTriggerCount: playedBars.reduce((sum, bar) => sum + bar.falseTriggerCount, 0),
+    falseTriggerCount: sumBy(playedBars, (bar) => bar.falseTriggerCount),
     isCalibrated: input.latency.calibrationMs !== null,
     substitutes: input.substitutes,
   };

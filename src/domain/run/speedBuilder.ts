@@ -1,3 +1,4 @@
+import { clamp } from "../math/clamp";
 import { FULL_TEMPO_PCT, TEMPO_STEP_PCT } from "./tempo";
 
 export const MIN_START_TEMPO_PCT = 50;
@@ -10,7 +11,7 @@ const SLOWDOWN_ACCURACY = 60;
 export type SpeedBuilderState = { tempoPct: number; goodRepetitionCount: number };
 
 export function clampStartTempo(tempoPct: number): number {
-  return Math.min(MAX_START_TEMPO_PCT, Math.max(MIN_START_TEMPO_PCT, tempoPct));
+  return clamp(tempoPct, MIN_START_TEMPO_PCT, MAX_START_TEMPO_PCT);
 }
 
 /** Returns the state after a repetition whose final score is `accuracy`. */

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { Icon, Sheet, Text, Touchable } from "@/components/ui";
 import { DRUM_VOICES, type DrumVoice } from "@/domain/lesson/voices";
+import { sumBy } from "@/domain/math/sum";
 import { assignNote, getKitId } from "@/domain/midi/mapping";
 import type { KitIdentity } from "@/domain/midi/types";
 import { formatCount } from "@/domain/text/formatCount";
@@ -48,7 +49,7 @@ function KitStrayNotice({ source, onOpen }: StrayNoticeProps & { source: KitIden
   );
 
   const unassigned = strays.filter(({ note }) => mapping.noteMap[note] === undefined);
-  const hitCount = unassigned.reduce((total, stray) => total + stray.hitCount, 0);
+  const hitCount = sumBy(unassigned, (stray) => stray.hitCount);
   const [latest] = unassigned;
 
   function openSheet(note: number) {

@@ -3,6 +3,7 @@ import { Fragment, useCallback } from "react";
 import { Chip, Divider, LoadingState, Notice, Row, Sheet } from "@/components/ui";
 import type { Sql } from "@/database/database";
 import { listDaySessions, type StoredSession } from "@/database/history";
+import { sumBy } from "@/domain/math/sum";
 import { formatLongDate, type LocalDate } from "@/domain/progress/dates";
 import { formatDuration } from "@/domain/progress/duration";
 import { getDayStatus } from "@/domain/progress/streaks";
@@ -31,7 +32,7 @@ export function DaySheet({ date, onClose }: { date: LocalDate; onClose: () => vo
 }
 
 function SessionList({ storedSessions }: { storedSessions: StoredSession[] }) {
-  const durationSec = storedSessions.reduce((sum, { session }) => sum + session.durationSec, 0);
+  const durationSec = sumBy(storedSessions, ({ session }) => session.durationSec);
   return (
     <>
       <Row gap="sm" isWrapping>

@@ -1,6 +1,7 @@
 import { BarChart } from "react-native-gifted-charts";
 
 import { Card, Text } from "@/components/ui";
+import { sumBy } from "@/domain/math/sum";
 import type { LocalDate } from "@/domain/progress/dates";
 import { countWholeMinutes, formatDuration } from "@/domain/progress/duration";
 import type { History } from "@/domain/progress/history";
@@ -19,7 +20,7 @@ const BAR_RADIUS = 5;
 
 export function MinutesCard({ history, today }: { history: History; today: LocalDate }) {
   const weeks = listTrendWeeks(history, today, "all");
-  const totalSec = weeks.reduce((sum, week) => sum + week.durationSec, 0);
+  const totalSec = sumBy(weeks, (week) => week.durationSec);
   return (
     <Card
       title="Minutes by week"
