@@ -1,3 +1,4 @@
+import { isBarInRange } from "../lesson/barRange";
 import type { BarRange, Lesson, Note } from "../lesson/types";
 import { type DrumVoice, listVoices } from "../lesson/voices";
 import { MIN_TEMPO_PCT } from "../run/tempo";
@@ -65,9 +66,7 @@ export function isolateVoice(
   voice: DrumVoice,
 ): DrumVoice[] | undefined {
   const family = VOICE_FAMILIES.find((voices) => voices.includes(voice)) ?? [voice];
-  const rangeVoices = listVoices(
-    lesson.notes.filter(({ bar }) => bar >= range.firstBar && bar <= range.lastBar),
-  );
+  const rangeVoices = listVoices(lesson.notes.filter(({ bar }) => isBarInRange(bar, range)));
   const isolatedVoices = rangeVoices.filter((candidate) => family.includes(candidate));
   return isolatedVoices.length < rangeVoices.length ? isolatedVoices : undefined;
 }

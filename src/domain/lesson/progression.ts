@@ -61,11 +61,14 @@ export function getNextLesson<Item extends Lesson>(
   return unlockedLessons.find((lesson) => !isProLocked(lesson, isPro)) ?? unlockedLessons[0];
 }
 
+/** Returns 0 for a lesson without progress. */
+export function getLastPlayedEpochMs(lessonId: string, progressByLesson: ProgressByLesson): number {
+  const progress = progressByLesson[lessonId];
+  return progress ? Date.parse(progress.updatedAt) : 0;
+}
+
 /** Returns 0 when none of `lessons` has progress. */
 function findLastPlayedIndex(lessons: readonly Lesson[], progressByLesson: ProgressByLesson) {
-  const updateTimesMs = lessons.map((lesson) => {
-    const progress = progressByLesson[lesson.id];
-    return progress ? Date.parse(progress.updatedAt) : 0;
-  });
+  const updateTimesMs = lessons.map(({ id }) => getLastPlayedEpochMs(id, progressByLesson));
   return updateTimesMs.indexOf(Math.max(...updateTimesMs));
 }

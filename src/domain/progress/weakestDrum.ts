@@ -3,7 +3,7 @@ import { getDrillRange, getDrillTempoPct, isolateVoice } from "../coaching/drill
 import { findDrumFault } from "../coaching/tip";
 import type { DrumFault } from "../coaching/types";
 import type { DrumTiming } from "../grading/types";
-import { getLessonState, isProLocked } from "../lesson/progression";
+import { getLastPlayedEpochMs, getLessonState, isProLocked } from "../lesson/progression";
 import type { Lesson } from "../lesson/types";
 import type { DrumVoice } from "../lesson/voices";
 import type { Drill } from "../run/drill";
@@ -37,10 +37,7 @@ export function findWeakestDrum(
 
   const lesson = findMaximum(
     openLessons.filter((candidate) => hasVoice(candidate, fault.voice)),
-    ({ id }) => {
-      const progress = progressByLesson[id];
-      return progress ? Date.parse(progress.updatedAt) : 0;
-    },
+    ({ id }) => getLastPlayedEpochMs(id, progressByLesson),
   );
   return lesson && { fault, lesson, drill: createVoiceDrill(lesson, fault.voice) };
 }

@@ -1,28 +1,20 @@
 import { StaffPreview } from "@/components/staff";
 import { Column, HeroCard, Text } from "@/components/ui";
-import type { Pattern } from "@/domain/lesson/types";
-import type { DrumVoice } from "@/domain/lesson/voices";
+import { parseSteps } from "@/domain/lesson/stepNotation";
 import { useTheme, useWindowLayout } from "@/theme";
 
 /** In a shorter window the staff would push the plans out of view. */
 const MIN_HEIGHT_WITH_STAFF = 700;
 
-const FILL_VOICES: DrumVoice[] = ["snare", "tom1", "tom2", "floorTom"];
+const FILL_STEPS = `
+  snare    | Xxxx .    .    .    |
+  tom1     | .    Xxxx .    .    |
+  tom2     | .    .    Xxxx .    |
+  floorTom | .    .    .    Xxxx |
+  kick     | x    x    x    x    |
+`;
 
-const FILL_PATTERN: Pattern = {
-  bpm: 80,
-  timeSig: "4/4",
-  bars: 1,
-  notes: FILL_VOICES.flatMap((voice, beat) => [
-    { bar: 1, tick: beat * 480, voice: "kick" as const, accent: false },
-    ...[0, 120, 240, 360].map((tick) => ({
-      bar: 1,
-      tick: beat * 480 + tick,
-      voice,
-      accent: tick === 0,
-    })),
-  ]),
-};
+const FILL_PATTERN = { timeSig: "4/4", ...parseSteps("paywall", "4/4", FILL_STEPS) } as const;
 
 export function ProHero({ title }: { title: string }) {
   const { colors } = useTheme();
