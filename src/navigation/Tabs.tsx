@@ -23,9 +23,9 @@ const TAB_ICONS = {
 export function Tabs({ navigation }: ScreenProps<"Tabs">) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { isLandscape, isTablet, hasTwoColumns } = useWindowLayout();
+  const { hasTwoColumns, isLandscapePhone } = useWindowLayout();
   const isGuest = useAppSelector(selectUser) === null;
-  const barHeight = isLandscape && !isTablet ? sizes.touchTarget + 1 : sizes.tabBar;
+  const barHeight = isLandscapePhone ? sizes.touchTarget + 1 : sizes.tabBar;
 
   function requireSignIn(event: { preventDefault: () => void }) {
     if (!isGuest) return;

@@ -47,9 +47,9 @@ export function Sheet({ isVisible, ...props }: SheetProps) {
 function SheetPanel({ title, onClose, footer, children }: Omit<SheetProps, "isVisible">) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, isLandscapePhone } = useWindowLayout();
   // A phone in landscape has about 180 points above its keyboard, and the field needs all of them.
-  const isCompact = useIsKeyboardVisible() && isLandscape && !isTablet;
+  const isCompact = useIsKeyboardVisible() && isLandscapePhone;
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: motion.normalMs, easing: Easing.out(Easing.cubic) }));

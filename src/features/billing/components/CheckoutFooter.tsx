@@ -12,19 +12,18 @@ type CheckoutFooterProps = { plan: Plan; status: CheckoutStatus; onBuy: () => vo
 
 export function CheckoutFooter({ plan, status, onBuy }: CheckoutFooterProps) {
   const navigation = useStackNavigation();
-  const { isLandscape, isTablet } = useWindowLayout();
-  const isOneRow = isLandscape && !isTablet;
+  const { isLandscapePhone } = useWindowLayout();
   const action =
     status === "purchaseFailed" ? "Try again" : `Buy ${PLAN_NAMES[plan.id].toLowerCase()}`;
   return (
-    <Column style={isOneRow ? styles.oneRow : styles.twoRows}>
+    <Column style={isLandscapePhone ? styles.oneRow : styles.twoRows}>
       <Button
         label={`${action} · ${plan.displayPrice}`}
         isLoading={status === "buying"}
         onPress={onBuy}
-        style={isOneRow && styles.flexible}
+        style={isLandscapePhone && styles.flexible}
       />
-      <Row gap="sm" style={isOneRow && styles.flexible}>
+      <Row gap="sm" style={isLandscapePhone && styles.flexible}>
         <Text variant="caption" color="muted" style={styles.flexible}>
           Renews each {plan.period} until you cancel.
         </Text>

@@ -48,12 +48,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
 type ProOfferProps = { reason: PaywallReason; isUnconfirmed: boolean; onClose: () => void };
 
 function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscapePhone } = useWindowLayout();
   const { plans, reloadPlans } = usePlans();
   const { status, startPurchase, startRestore } = useCheckout();
   const [selectedId, setSelectedId] = useState<ProductId>();
   const plan = plans?.find(({ id }) => id === selectedId) ?? plans?.[0];
-  const isSideBySide = isLandscape && !isTablet;
 
   const hero = <ProHero title={HEADLINES[reason]} />;
   const planChoice = (
@@ -77,7 +76,7 @@ function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
 
   return (
     <Screen
-      width={isSideBySide ? "page" : "reading"}
+      width={isLandscapePhone ? "page" : "reading"}
       header={
         <Header
           backAction="close"
@@ -109,7 +108,7 @@ function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
           message={`The free plan saves ${FREE_COMPOSITION_LIMIT} grooves. Get Pro or delete one to save another.`}
         />
       )}
-      {isSideBySide ? (
+      {isLandscapePhone ? (
         <AdaptiveColumns
           first={hero}
           second={

@@ -22,7 +22,7 @@ export function LessonIntroductionSheet({
 
 function VisibleSheet({ lesson, onClose }: SheetContentProps) {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscapePhone } = useWindowLayout();
   const playback = useLessonPlayback(lesson);
   const bar = playback.activeBar ?? lesson.previewBar;
   return (
@@ -46,7 +46,7 @@ function VisibleSheet({ lesson, onClose }: SheetContentProps) {
         <StaffPreview
           pattern={lesson}
           bar={bar}
-          height={isLandscape && !isTablet ? 92 : 132}
+          height={isLandscapePhone ? 92 : 132}
           hasClef
           hasCounting
           hasSticking

@@ -7,12 +7,12 @@ import { useTheme, useWindowLayout } from "@/theme";
 
 export function EmptyProgress() {
   const openLesson = useOpenLesson();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscapePhone } = useWindowLayout();
   return (
     <EmptyState
       title="Your progress starts here"
       message="Play one lesson to see your accuracy, the timing of each drum and your practice streak."
-      illustration={(isTablet || !isLandscape) && <RisingNotes />}
+      illustration={!isLandscapePhone && <RisingNotes />}
     >
       <Button
         label="Start lesson 1"
