@@ -35,7 +35,8 @@ export function BarToolbar({
 
   useEffect(() => {
     const centeredX = (selectedBar - 0.5) * sizes.touchTarget - viewportWidth / 2;
-    if (viewportWidth > 0) barsRef.current?.scrollTo({ x: Math.max(0, centeredX) });
+    if (viewportWidth > 0)
+      barsRef.current?.scrollTo({ x: Math.max(0, centeredX), animated: false });
   }, [selectedBar, viewportWidth]);
 
   function addBar() {
