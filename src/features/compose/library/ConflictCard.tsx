@@ -31,7 +31,7 @@ export function ConflictCard({ version, onKeep }: { version: LosingVersion; onKe
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconBadge icon="git-branch-outline" tone="warning" />
+        <IconBadge icon="documents-outline" tone="warning" />
         <GrooveHeading title={title} content={version} />
       </Row>
       <Text variant="bodySmall">
