@@ -14,6 +14,7 @@ import { addSampleHistory, type SampleHistoryOptions } from "../history/sampleHi
 type TestHandle = StandIns & {
   store: AppStore;
   openScreen(name: string, params?: object): void;
+  goBack(): void;
   addSampleHistory(options: SampleHistoryOptions): Promise<void>;
   saveRun(record: RunRecord): Promise<void>;
   saveComposition(draft: CompositionDraft): Promise<SaveOutcome>;
@@ -40,6 +41,7 @@ export function useTestHandle(standIns: StandIns) {
       addSampleHistory: (options) => store.dispatch(addSampleHistory(options)),
       saveRun: (record) => store.dispatch(saveRun(record)),
       saveComposition: (draft) => store.dispatch(saveComposition(draft)),
+      goBack: () => navigation.goBack(),
       openScreen: (name, params) => navigation.dispatch(CommonActions.navigate(name, params)),
     };
   }, [navigation, standIns, store]);
