@@ -22,3 +22,4 @@ export { TextField } from "./TextField";
 export { Touchable } from "./Touchable";
 export { useAsyncAction } from "./useAsyncAction";
 export { useMeasuredSize } from "./useMeasuredSize";
+export { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { CHECK_ORDER } from "@/domain/midi/drumCheck";
 import { selectKitProfiles } from "@/store/kitSlice";
+import { recordAnnouncements } from "@test/announcements";
 
 import { pressButton, renderKitApp } from "./renderKitApp";
 
@@ -18,6 +20,16 @@ test("a matching hit ticks its drum", async () => {
 
   expect(screen.getByText("Heard note 36 · matches")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Kick, checked" })).toBeOnTheScreen();
+});
+
+test("the next drum's prompt is announced explicitly on iOS only", async () => {
+  await openDrumCheck();
+  const listAnnouncements = recordAnnouncements();
+
+  await pressButton("Next drum");
+
+  const text = "Hit your snare. Hit the middle of the head";
+  expect(listAnnouncements()).toEqual(Platform.OS === "ios" ? [text] : []);
 });
 
 test("playing every drum in turn leads to calibration", async () => {

@@ -1,7 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { BAR_MS, renderPlayer } from "@/features/player/__tests__/renderPlayer";
 import { selectKitProfiles } from "@/store/kitSlice";
+import { recordAnnouncements } from "@test/announcements";
 
 import { pressButton } from "./renderKitApp";
 
@@ -23,6 +25,16 @@ describe("the disconnection banner", () => {
 
     expect(screen.getByText("TD-17 disconnected")).toBeOnTheScreen();
     expect(screen.getByText("Paused in bar 2. Your score so far is kept.")).toBeOnTheScreen();
+  });
+
+  test("is announced explicitly on iOS only", async () => {
+    const { kit } = await renderRunWithKit();
+    const listAnnouncements = recordAnnouncements();
+
+    await act(async () => kit.unplug());
+
+    const text = "TD-17 disconnected. Paused in bar 2. Your score so far is kept.";
+    expect(listAnnouncements()).toEqual(Platform.OS === "ios" ? [text] : []);
   });
 
   test("Use pads resumes the run with the pads", async () => {

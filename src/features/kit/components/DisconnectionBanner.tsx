@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { Linking } from "react-native";
 
-import { Button, Column, Icon, Row, Text } from "@/components/ui";
+import { Button, Column, Icon, Row, Text, useVoiceOverAnnouncement } from "@/components/ui";
 import type { KitLink } from "@/services/midi/kitConnection";
 import { useServices } from "@/services/ServicesContext";
 import { useAppDispatch } from "@/store/hooks";
@@ -27,6 +27,7 @@ export function DisconnectionBanner({ barNumber, onResume }: DisconnectionBanner
   const [hasRequestedReconnection, setHasRequestedReconnection] = useState(false);
   const isConnected = link.status === "connected";
   const { title, message } = describeLink(link, barNumber);
+  useVoiceOverAnnouncement(`${title}. ${message}`);
   // Yoga gives a row of growing children a whole line, even where it would fit beside the message.
   const actionStyle = !useWindowLayout().hasTwoColumns && styles.action;
 

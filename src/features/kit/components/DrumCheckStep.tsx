@@ -2,7 +2,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Card, Column, Row, Sheet, Text } from "@/components/ui";
+import { Button, Card, Column, Row, Sheet, Text, useVoiceOverAnnouncement } from "@/components/ui";
 import { type DrumVoice, VOICE_LABELS } from "@/domain/lesson/voices";
 import {
   CHECK_ORDER,
@@ -144,6 +144,7 @@ function getHint(state: DrumCheckState): string {
 function DrumPrompt({ voice }: { voice: DrumVoice }) {
   const { isTablet } = useWindowLayout();
   const { title, hint } = DRUM_PROMPTS[voice];
+  useVoiceOverAnnouncement(`${title}. ${hint}`);
   return (
     <Column gap="xxs" aria-live="polite">
       <Text variant="overline" color="muted" align="center">
