@@ -14,11 +14,18 @@ export type TimelineAnchor = {
   isLooping: boolean;
 };
 
+/** Returns the playhead in ticks from `rangeStartTick`. It neither wraps nor stops at the end. */
+export function getUnwrappedTicks(anchor: TimelineAnchor, timeMs: number): number {
+  "worklet";
+  const elapsedTicks = Math.max(0, timeMs - anchor.startTimeMs) / anchor.tickDurationMs;
+  return anchor.startTick - anchor.rangeStartTick + elapsedTicks;
+}
+
 /** Stays at `startTick` during a count-in, and at `rangeEndTick` after the end without a loop. */
 export function getPlayheadTick(anchor: TimelineAnchor, timeMs: number): number {
-  "worklet";
-  const { startTimeMs, startTick, tickDurationMs, rangeStartTick, rangeEndTick } = anchor;
-  const tick = startTick + Math.max(0, timeMs - startTimeMs) / tickDurationMs;
-  if (!anchor.isLooping) return Math.min(tick, rangeEndTick);
-  return rangeStartTick + ((tick - rangeStartTick) % (rangeEndTick - rangeStartTick));
+  const ticks = getUnwrappedTicks(anchor, timeMs);
+  const rangeTicks = anchor.rangeEndTick - anchor.rangeStartTick;
+  return (
+    anchor.rangeStartTick + (anchor.isLooping ? ticks % rangeTicks : Math.min(ticks, rangeTicks))
+  );
 }

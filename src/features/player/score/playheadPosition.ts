@@ -7,7 +7,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
-import type { TimelineAnchor } from "@/domain/run/anchor";
+import { getUnwrappedTicks, type TimelineAnchor } from "@/domain/run/anchor";
 
 /** Stops the playhead just inside the last bar, which therefore stays the current one. */
 const END_MARGIN_BARS = 1e-6;
@@ -20,8 +20,7 @@ function getMaxPosition(anchor: TimelineAnchor, ticksPerBar: number): number {
 
 export function getPosition(anchor: TimelineAnchor, ticksPerBar: number, timeMs: number): number {
   "worklet";
-  const elapsedTicks = Math.max(0, timeMs - anchor.startTimeMs) / anchor.tickDurationMs;
-  const position = (anchor.startTick - anchor.rangeStartTick + elapsedTicks) / ticksPerBar;
+  const position = getUnwrappedTicks(anchor, timeMs) / ticksPerBar;
   return Math.min(position, getMaxPosition(anchor, ticksPerBar));
 }
 
