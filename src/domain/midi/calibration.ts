@@ -1,4 +1,4 @@
-import { getQuantile } from "../statistics/quantile";
+import { getQuantile } from "../math/quantile";
 
 const MIN_CALIBRATION_MS = -50;
 const MAX_CALIBRATION_MS = 500;

@@ -1,3 +1,5 @@
+import { clamp } from "@/domain/math/clamp";
+import { sumBy } from "@/domain/math/sum";
 import { getBar } from "@/domain/notation/bars";
 import { getBarNumber } from "@/domain/run/timeline";
 
@@ -29,7 +31,7 @@ export function arrangeForTablet(input: ArrangementInput): Required<Arrangement>
 
   const barLocations = lines.flatMap((line) =>
     line.map((layout, index) => {
-      const precedingWidth = line.slice(0, index).reduce((sum, bar) => sum + bar.width, 0);
+      const precedingWidth = sumBy(line.slice(0, index), (bar) => bar.width);
       return { layout, x: SIDE_PADDING + precedingWidth * scale };
     }),
   );
@@ -64,7 +66,7 @@ export function arrangeForTablet(input: ArrangementInput): Required<Arrangement>
   }
 
   function findBarAt(position: number, x: number, y: number): number | undefined {
-    const viewY = Math.max(1, Math.min(y, height - 1));
+    const viewY = clamp(y, 1, height - 1);
     const system = listSystems(Math.floor(position)).find(({ keyframes }) => {
       const placement = getPlacement(keyframes, position);
       return placement && viewY < placement.y + (lineHeight + rowHeight) / 2;

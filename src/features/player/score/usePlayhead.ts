@@ -4,6 +4,7 @@ import { scheduleOnUI } from "react-native-worklets";
 
 import { METERS, TICKS_PER_QUARTER } from "@/domain/lesson/meter";
 import type { BarRange, Pattern } from "@/domain/lesson/types";
+import { clamp } from "@/domain/math/clamp";
 import type { TimelineAnchor } from "@/domain/run/anchor";
 import { createObservable, isShallowEqual } from "@/domain/run/observable";
 import { useServices } from "@/services/ServicesContext";
@@ -33,7 +34,7 @@ export function usePlayhead(
   const { ticksPerBar } = METERS[pattern.timeSig];
   const order = usePlayOrder(pattern, anchor, restingPoint.loop);
   const { firstBar, lastBar } = order.range;
-  const restingBarIndex = Math.max(firstBar, Math.min(restingPoint.bar, lastBar)) - firstBar;
+  const restingBarIndex = clamp(restingPoint.bar, firstBar, lastBar) - firstBar;
   const { movingBarIndex, isNearBarline } = useMovingBar(anchor, ticksPerBar);
   const barIndex = movingBarIndex ?? restingBarIndex;
   const position = useSharedValue(barIndex);
