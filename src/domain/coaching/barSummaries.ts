@@ -1,8 +1,9 @@
 import { countGrades, getAccuracy } from "../grading/score";
-import { getMean, listOffsets } from "../grading/statistics";
+import { listOffsets } from "../grading/statistics";
 import type { BarGrades } from "../grading/types";
+import { findMaximum } from "../math/comparisons";
+import { getMean } from "../math/mean";
 import type { PlayedBar, RunResult } from "../run/result";
-import { findMaximum } from "./comparisons";
 
 /** The grades of one written bar over every repetition. */
 export type BarSummary = BarGrades & { bar: number; accuracy: number };

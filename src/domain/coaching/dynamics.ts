@@ -1,6 +1,6 @@
-import { getMean } from "../grading/statistics";
 import type { Note, Pattern } from "../lesson/types";
 import { listVoices } from "../lesson/voices";
+import { getMean } from "../math/mean";
 import type { PlayedBar } from "../run/result";
 
 /** The velocity ratios from which a contrast is reported as distinct. */

@@ -1,10 +1,10 @@
 import { matchHits, type MatchRules } from "../grading/matchHits";
 import { gradeOffset } from "../grading/profiles";
 import { countGrades, getAccuracy, sumCounts } from "../grading/score";
-import { getMean } from "../grading/statistics";
 import type { Pattern } from "../lesson/types";
+import { findMaximum } from "../math/comparisons";
+import { getMean } from "../math/mean";
 import type { RunResult } from "../run/result";
-import { findMaximum } from "./comparisons";
 import { createTake, type Take } from "./take";
 
 const MIN_SHIFT_MS = 40;

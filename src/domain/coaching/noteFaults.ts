@@ -4,8 +4,8 @@ import { countExpectedNotes, PASS_ACCURACY } from "../grading/score";
 import { listDrumTimings } from "../grading/statistics";
 import type { DrumTiming } from "../grading/types";
 import { listVoices } from "../lesson/voices";
+import { findMaximum, isAtLeast } from "../math/comparisons";
 import { findWorstBar } from "./barSummaries";
-import { findMaximum, isAtLeast } from "./comparisons";
 import { createTake } from "./take";
 import type { DrumFault, FaultDetector } from "./types";
 

@@ -1,8 +1,9 @@
 import { PASS_ACCURACY } from "../grading/score";
-import { getMean, getStandardDeviation, listDrumTimings, listOffsets } from "../grading/statistics";
+import { listDrumTimings, listOffsets } from "../grading/statistics";
 import type { DrumTiming } from "../grading/types";
+import { findMaximum, isAbove, isAtLeast } from "../math/comparisons";
+import { getMean, getStandardDeviation } from "../math/mean";
 import type { BarSummary } from "./barSummaries";
-import { findMaximum, isAbove, isAtLeast } from "./comparisons";
 import { findBestShift } from "./latencySearch";
 import { findLeastAccurateDrum } from "./noteFaults";
 import type { DrumFault, FaultDetector } from "./types";

@@ -1,13 +1,14 @@
 import { isProfileAvailable } from "../entitlement/freeTier";
 import { PROFILES } from "../grading/profiles";
 import { STAR_ACCURACIES } from "../grading/score";
-import { getMean, listOffsets } from "../grading/statistics";
+import { listOffsets } from "../grading/statistics";
 import type { Lesson } from "../lesson/types";
+import { findMaximum } from "../math/comparisons";
+import { getMean } from "../math/mean";
 import type { RunResult } from "../run/result";
 import { FULL_TEMPO_PCT } from "../run/tempo";
 import type { RunOptions } from "../run/types";
 import { type BarSummary, getWorstBarNumber, summarizeBars } from "./barSummaries";
-import { findMaximum } from "./comparisons";
 import { getDrillRange, getDrillTempoPct, isolateVoice } from "./drills";
 import type { Fault, Tip } from "./types";
 

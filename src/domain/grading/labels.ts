@@ -1,3 +1,4 @@
+import { FLOAT_TOLERANCE } from "../math/comparisons";
 import type { Grade, Profile } from "./types";
 
 export const PROFILE_LABELS: Record<Profile, string> = {
@@ -13,8 +14,6 @@ export const GRADE_LABELS: Record<Grade, string> = {
   missed: "Missed",
   extra: "Extra",
 };
-
-const FLOAT_TOLERANCE = 1e-9;
 
 /** Rounds down, so that 69.6 never reads as the pass mark. */
 export function floorAccuracy(accuracy: number): number {

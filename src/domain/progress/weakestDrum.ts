@@ -1,4 +1,3 @@
-import { findMaximum } from "../coaching/comparisons";
 import { getDrillRange, getDrillTempoPct, isolateVoice } from "../coaching/drills";
 import { findDrumFault } from "../coaching/tip";
 import type { DrumFault } from "../coaching/types";
@@ -6,6 +5,7 @@ import type { DrumTiming } from "../grading/types";
 import { getLastPlayedEpochMs, getLessonState, isProLocked } from "../lesson/progression";
 import type { Lesson } from "../lesson/types";
 import type { DrumVoice } from "../lesson/voices";
+import { findMaximum } from "../math/comparisons";
 import type { Drill } from "../run/drill";
 import { FULL_TEMPO_PCT } from "../run/tempo";
 import type { ProgressByLesson } from "./types";

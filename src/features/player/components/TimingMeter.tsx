@@ -5,6 +5,7 @@ import { Card, Column, Row, Text } from "@/components/ui";
 import { formatOffset } from "@/domain/grading/labels";
 import { gradeOffset, GRADING_WINDOWS } from "@/domain/grading/profiles";
 import type { Profile } from "@/domain/grading/types";
+import { getMean } from "@/domain/math/mean";
 import type { Run } from "@/domain/run/types";
 import { applyOpacity, createStylesHook, radii, spacing, useTheme } from "@/theme";
 
@@ -18,7 +19,7 @@ type TimingMeterProps = { run: Run; profile: Profile };
 export function TimingMeter({ run, profile }: TimingMeterProps) {
   const styles = useStyles();
   const offsetsMs = useRecentOffsets(run);
-  const meanOffsetMs = offsetsMs.reduce((sum, offsetMs) => sum + offsetMs, 0) / offsetsMs.length;
+  const meanOffsetMs = getMean(offsetsMs);
   const trend = offsetsMs.length > 0 ? gradeOffset(meanOffsetMs, profile) : null;
   return (
     <Card style={styles.card}>

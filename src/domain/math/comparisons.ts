@@ -1,5 +1,5 @@
 /** Figures closer than this differ only by floating-point error. */
-const FLOAT_TOLERANCE = 1e-9;
+export const FLOAT_TOLERANCE = 1e-9;
 
 export function isAtLeast(value: number, minimum: number): boolean {
   return value >= minimum - FLOAT_TOLERANCE;
