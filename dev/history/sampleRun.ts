@@ -2,6 +2,7 @@ import { gradeOffset, GRADING_WINDOWS } from "@/domain/grading/profiles";
 import { countGrades, getAccuracy } from "@/domain/grading/score";
 import { listDrumTimings } from "@/domain/grading/statistics";
 import type { GradedNote, Profile } from "@/domain/grading/types";
+import { listRangeBars } from "@/domain/lesson/barRange";
 import { METERS } from "@/domain/lesson/meter";
 import type { Lesson, Note } from "@/domain/lesson/types";
 import type { DrumVoice } from "@/domain/lesson/voices";
@@ -58,7 +59,7 @@ export function createSampleRun(options: SampleRunOptions, random: SeededRandom)
     .map((note) => playNote(note, options, random));
   const counts = countGrades([{ notes, extras: [] }]);
   const accuracy = getAccuracy(counts) ?? 0;
-  const barNumbers = Array.from({ length: lesson.bars }, (_, index) => index + 1);
+  const barNumbers = listRangeBars({ firstBar: 1, lastBar: lesson.bars });
   return {
     qualifyingAccuracy: tempoPct === FULL_TEMPO_PCT ? accuracy : null,
     session: {

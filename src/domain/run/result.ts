@@ -1,4 +1,5 @@
 import type { DrumTiming, ExtraHit, GradeCounts, GradedNote, HitEvent } from "../grading/types";
+import { listRangeBars } from "../lesson/barRange";
 import type { Lesson } from "../lesson/types";
 import type { VoiceSubstitutes } from "../lesson/voices";
 import { getLocalDate } from "../progress/dates";
@@ -88,12 +89,7 @@ export function createRunRecord(lesson: Lesson, result: RunResult): RunRecord | 
       profile,
       tempoPct: result.tempoPct,
       bpm: Math.round(getPlayedBpm(lesson.bpm, result.tempoPct)),
-      loopBars:
-        loop &&
-        Array.from(
-          { length: loop.lastBar - loop.firstBar + 1 },
-          (_, index) => loop.firstBar + index,
-        ),
+      loopBars: loop && listRangeBars(loop),
       startedAt: new Date(result.startedAtEpochMs).toISOString(),
       localDate: getLocalDate(result.startedAtEpochMs),
       durationSec: result.durationSec,
