@@ -2,7 +2,7 @@ import type { HitEvent } from "@/domain/grading/types";
 import { getTickDurationMs, METERS } from "@/domain/lesson/meter";
 import type { Note, Pattern } from "@/domain/lesson/types";
 import type { DrumVoice, VoiceSubstitutes } from "@/domain/lesson/voices";
-import { getCursorDelayMs, type Latency, NO_LATENCY } from "@/domain/run/latency";
+import { getCursorDelayMs, type Latency } from "@/domain/run/latency";
 import type { AudioOutput, Clock, ScheduledSound } from "@/domain/run/ports";
 import type { RunResult } from "@/domain/run/result";
 import { createRun } from "@/domain/run/run";
@@ -32,6 +32,12 @@ type SimulatedRunSetup = {
   latency?: Partial<Latency>;
   substitutes?: VoiceSubstitutes;
   frameDurationMs?: number;
+};
+
+export const NO_LATENCY: Latency = {
+  calibrationMs: null,
+  reportedOutputLatencyMs: 0,
+  latencyOffsetMs: 0,
 };
 
 const CLOCK_STEP_MS = 100;

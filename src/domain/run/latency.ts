@@ -8,12 +8,6 @@ export type Latency = {
   latencyOffsetMs: number;
 };
 
-export const NO_LATENCY: Latency = {
-  calibrationMs: null,
-  reportedOutputLatencyMs: 0,
-  latencyOffsetMs: 0,
-};
-
 type RouteLatency = Omit<Latency, "latencyOffsetMs">;
 
 /** A calibration already contains the output latency, so the two are never added. */

@@ -1,8 +1,7 @@
 import { parsePattern } from "@test/patterns";
-import { listExactHits, listSnareHits, startSimulatedRun } from "@test/simulatedRun";
+import { listExactHits, listSnareHits, NO_LATENCY, startSimulatedRun } from "@test/simulatedRun";
 
 import { getPlayheadTick } from "../anchor";
-import { NO_LATENCY } from "../latency";
 
 const TWO_BARS = parsePattern("snare | x x x x | x x x x |");
 
