@@ -1,7 +1,7 @@
 import { FIRST_LESSON, LESSON_IDS, LESSONS } from "@/content/catalog";
 import type { CatalogLesson } from "@/content/types";
 import type { Subscription } from "@/domain/entitlement/entitlement";
-import { getNextLesson, getReviewLesson, isProLocked } from "@/domain/lesson/progression";
+import { getNextLesson, getReviewLesson } from "@/domain/lesson/progression";
 import type { ProgressByLesson } from "@/domain/progress/types";
 
 /** In the last three kinds, `lesson` needs Pro. */
@@ -23,7 +23,7 @@ export function getHomeState(
     const reviewLesson = getReviewLesson(LESSONS, progressByLesson, isPro);
     return { kind: "allPassed", lesson: reviewLesson ?? FIRST_LESSON };
   }
-  if (isProLocked(lesson, isPro)) {
+  if (!isPro && !lesson.isFree) {
     return { kind: status === "free" ? "freeLessonsPassed" : status, lesson };
   }
   const hasPlayed = LESSON_IDS.some((lessonId) => lessonId in progressByLesson);
