@@ -1,3 +1,5 @@
+import { clamp } from "../math/clamp";
+
 export const MIN_BPM = 40;
 export const MAX_BPM = 240;
 
@@ -8,7 +10,7 @@ const MAX_TAP_INTERVAL_MS = 2000;
 const MAX_TAP_COUNT = 8;
 
 export function clampBpm(bpm: number): number {
-  return Math.max(MIN_BPM, Math.min(bpm, MAX_BPM));
+  return clamp(bpm, MIN_BPM, MAX_BPM);
 }
 
 /** Accepts a whole number with optional spaces and unit, such as " 92 bpm". */

@@ -9,8 +9,8 @@ const ROWS = ["xxxxxxxx", "..X...X.", "x..xx..."];
 /** Renders nothing on a phone in landscape, where the text and its button need the height. */
 export function GridIllustration() {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowLayout();
-  if (isLandscape && !isTablet) return null;
+  const { isLandscapePhone } = useWindowLayout();
+  if (isLandscapePhone) return null;
   return (
     <HeroCard>
       <Column aria-hidden gap="xs">

@@ -1,4 +1,5 @@
 import { listPageBars } from "@/domain/composition/grid";
+import { clamp } from "@/domain/math/clamp";
 import type { Bar } from "@/domain/notation/bars";
 import { engraveBar } from "@/domain/notation/engraveBar";
 import { fitBar, type FitOptions } from "@/domain/notation/fitBar";
@@ -26,7 +27,7 @@ export function layoutStaff(
   barCount: number,
   area: { width: number; height: number },
 ): StaffLayout {
-  const lineCount = Math.min(barCount, Math.max(1, Math.floor(area.height / MIN_LINE_HEIGHT)));
+  const lineCount = clamp(Math.floor(area.height / MIN_LINE_HEIGHT), 1, barCount);
   const maxBarsPerLine = Math.max(1, Math.floor(area.width / MIN_BAR_WIDTH));
   const barsPerLine = Math.min(maxBarsPerLine, Math.ceil(barCount / lineCount));
   const firstBars = listPageBars(currentBar, lineCount * barsPerLine, barCount).filter(

@@ -9,12 +9,12 @@ type SaveThunk = AppThunk<Promise<SaveOutcome>>;
 /** Runs a save that the free limit can refuse. The Paywall then opens, and a purchase repeats it. */
 export function useLimitedSave() {
   const dispatch = useAppDispatch();
-  const requirePro = useProGate();
+  const runWithPro = useProGate();
   const secondAttempt = useAsyncAction((save: SaveThunk) => dispatch(save));
   const firstAttempt = useAsyncAction(async (save: SaveThunk) => {
     secondAttempt.clearError();
     const outcome = await dispatch(save);
-    if (outcome === "limitReached") requirePro("compositions", () => secondAttempt.run(save));
+    if (outcome === "limitReached") runWithPro("compositions", () => secondAttempt.run(save));
   });
   return {
     run: firstAttempt.run,
