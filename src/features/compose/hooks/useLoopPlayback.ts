@@ -19,7 +19,7 @@ export type PlayheadTick = SharedValue<number | null>;
 /** Loops `pattern`, and follows each change to it without a gap. */
 export function useLoopPlayback(pattern: Pattern) {
   const { clock } = useServices();
-  const { calibrationMs, outputLatencyMs } = useActiveInput();
+  const input = useActiveInput();
   const { playback, isPlaying, hasAudioFailed, startPlayback, stopPlayback } = usePlayback();
   const playheadTick: PlayheadTick = useSharedValue<number | null>(null);
   const bar: Observable<number | null> = playback?.bar ?? NO_PLAYING_BAR;
@@ -40,11 +40,7 @@ export function useLoopPlayback(pattern: Pattern) {
   }, [clock, playback, playheadTick]);
 
   function startLoop() {
-    const cursorDelayMs = getCursorDelayMs({
-      calibrationMs,
-      reportedOutputLatencyMs: outputLatencyMs,
-    });
-    void startPlayback({ pattern, isLooping: true, cursorDelayMs });
+    void startPlayback({ pattern, isLooping: true, cursorDelayMs: getCursorDelayMs(input) });
   }
 
   return {

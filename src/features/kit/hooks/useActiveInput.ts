@@ -21,7 +21,7 @@ export type ActiveInput = {
   /** Null until this input is calibrated on this route. */
   calibrationMs: number | null;
   /** The platform's figure for the route; 0 where it reports none. */
-  outputLatencyMs: number;
+  reportedOutputLatencyMs: number;
 };
 
 /** Returns the connected kit, or else the pads, with its latency on the current audio route. */
@@ -45,7 +45,7 @@ export function useActiveInput(): ActiveInput {
       substitutes,
       route,
       calibrationMs,
-      outputLatencyMs: route.outputLatencyMs ?? 0,
+      reportedOutputLatencyMs: route.outputLatencyMs ?? 0,
     }),
     [id, source, substitutes, route, calibrationMs],
   );

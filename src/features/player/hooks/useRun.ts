@@ -11,14 +11,14 @@ import { selectSettings } from "@/store/settingsSlice";
 export function useRun(pattern: Pattern, options: RunOptions) {
   const { audio, clock, createId, createRun, kit } = useServices();
   const settings = useAppSelector(selectSettings);
-  const { calibrationMs, outputLatencyMs, substitutes } = useActiveInput();
+  const { calibrationMs, reportedOutputLatencyMs, substitutes } = useActiveInput();
   const { latencyOffsetMs } = settings;
   const input = useMemo(
     (): RunInput => ({
-      latency: { calibrationMs, reportedOutputLatencyMs: outputLatencyMs, latencyOffsetMs },
+      latency: { calibrationMs, reportedOutputLatencyMs, latencyOffsetMs },
       substitutes,
     }),
-    [calibrationMs, outputLatencyMs, latencyOffsetMs, substitutes],
+    [calibrationMs, reportedOutputLatencyMs, latencyOffsetMs, substitutes],
   );
   const [run] = useState(() =>
     createRun({ pattern, options, sound: settings, input, clock, audio, createId }),

@@ -15,7 +15,7 @@ export function useTakePlayback(
 ) {
   const { isPlaying, hasAudioFailed, startPlayback, stopPlayback } = usePlayback();
   const settings = useAppSelector(selectSettings);
-  const { calibrationMs, outputLatencyMs } = useActiveInput();
+  const input = useActiveInput();
 
   async function playTake(startIndex: number) {
     const section = getTakeSection(pattern, playedBars, startIndex);
@@ -23,7 +23,7 @@ export function useTakePlayback(
     const playback = await startPlayback({
       pattern: section.pattern,
       click: settings,
-      cursorDelayMs: getCursorDelayMs({ calibrationMs, reportedOutputLatencyMs: outputLatencyMs }),
+      cursorDelayMs: getCursorDelayMs(input),
       onEnd: () => void playTake(section.endIndex),
     });
     if (!playback) return;
