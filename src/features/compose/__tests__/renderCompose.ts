@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { CompositionContent } from "@/domain/composition/types";
 import { saveComposition } from "@/store/compositionEdits";
@@ -10,22 +9,21 @@ import { signInTestUser } from "@test/account";
 import { pressButton } from "@test/pressButton";
 import { createTestDraft } from "@test/records";
 import { renderApp, reportLayout } from "@test/renderApp";
+import { setWindow, type WindowName } from "@test/setWindow";
 import { createTestServices } from "@test/testServices";
-
-const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 type ComposeOptions = {
   /** An unsaved draft to open, by default with a kick on count 1 and an accented snare on 2. */
   draft?: Partial<CompositionContent>;
   saved?: Partial<CompositionContent>[];
   isPro?: boolean;
-  window?: keyof typeof WINDOWS;
+  window?: WindowName;
 };
 
 export const THREE_GROOVES = [{ name: "First" }, { name: "Second" }, { name: "Third" }];
 
-async function renderSignedIn({ draft, saved = [], isPro, window = "phone" }: ComposeOptions) {
-  await act(async () => Dimensions.set({ window: { ...WINDOWS[window], scale: 2, fontScale: 1 } }));
+async function renderSignedIn({ draft, saved = [], isPro, window = "portrait" }: ComposeOptions) {
+  await setWindow(window);
   const services = createTestServices();
   const app = await renderApp({
     services,

@@ -40,8 +40,8 @@ function clearRenders() {
   jest.mocked(BarDrawing).mockClear();
 }
 
-test.each(["phone", "tablet"] as const)(
-  "a tap on a full 8-bar grid renders one cell and one bar of the staff on a %s",
+test.each(["portrait", "tablet"] as const)(
+  "a tap on a full 8-bar grid renders one cell and one bar of the staff in the %s window",
   async (window) => {
     await renderCompose({ draft: FULL_GRID, window });
     clearRenders();

@@ -1,20 +1,17 @@
 import { act, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 
 import { getCourse } from "@/content/catalog";
 import { passLessons } from "@test/passLessons";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
-
-const PHONE_WINDOW = { width: 390, height: 844, scale: 1, fontScale: 1 };
-const TABLET_WINDOW = { ...PHONE_WINDOW, width: 1180, height: 820 };
+import { setWindow, type WindowName } from "@test/setWindow";
 
 async function renderCourses({
   passedIds = [] as string[],
   isPro = false,
-  window = PHONE_WINDOW,
+  window = "portrait" as WindowName,
 } = {}) {
-  Dimensions.set({ window });
+  await setWindow(window);
   const app = await renderApp({ isPro, prepareStore: (store) => passLessons(store, passedIds) });
   await app.openScreen("Tabs", { screen: "Courses" });
   return app;
@@ -110,7 +107,7 @@ describe("after course 1", () => {
 });
 
 test("on a tablet, selecting a course replaces the lessons beside the list", async () => {
-  await renderCourses({ isPro: true, window: TABLET_WINDOW });
+  await renderCourses({ isPro: true, window: "tablet" });
 
   await pressButton(/^Course 2,/);
 

@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { START_DELAY_MS } from "@/domain/run/scheduler";
 import { selectSettings, updateSettings } from "@/store/settingsSlice";
 import { FAKE_ROUTES } from "@dev/audioRoute/fakeAudioRoute";
+import { pressButton } from "@test/pressButton";
 import { reportLayout } from "@test/renderApp";
 
-import { pressButton, renderKitApp } from "./renderKitApp";
+import { renderKitApp } from "./renderKitApp";
 
 const BEAT_MS = 750;
 /** Four lead-in clicks and 16 measured ones. */

@@ -4,8 +4,9 @@ import { Platform } from "react-native";
 import { CHECK_ORDER } from "@/domain/midi/drumCheck";
 import { selectKitProfiles } from "@/store/kitSlice";
 import { recordAnnouncements } from "@test/announcements";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderKitApp } from "./renderKitApp";
+import { renderKitApp } from "./renderKitApp";
 
 async function openDrumCheck() {
   const app = await renderKitApp({});

@@ -4,8 +4,7 @@ import { Platform } from "react-native";
 import { BAR_MS, renderPlayer } from "@/features/player/__tests__/renderPlayer";
 import { selectKitProfiles } from "@/store/kitSlice";
 import { recordAnnouncements } from "@test/announcements";
-
-import { pressButton } from "./renderKitApp";
+import { pressButton } from "@test/pressButton";
 
 async function renderRunWithKit() {
   const player = await renderPlayer({ hasKit: true });

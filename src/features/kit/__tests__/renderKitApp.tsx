@@ -1,13 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { KitIdentity } from "@/domain/midi/types";
 import { selectKitProfiles } from "@/store/kitSlice";
 import type { ScriptedKit } from "@dev/midi/scriptedKit";
 import { renderApp } from "@test/renderApp";
 
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole("button", { name }));
-}
+export { pressButton } from "@test/pressButton";
 
 /** Renders the app on Home, with the scripted kit connected if `connectedKit` is given. */
 export async function renderKitApp(connectedKit?: Partial<KitIdentity>) {

@@ -1,6 +1,5 @@
 import { act } from "@testing-library/react-native";
 import { DateTime } from "luxon";
-import { Dimensions } from "react-native";
 
 import { getLesson } from "@/content/catalog";
 import { listDaySessions } from "@/database/history";
@@ -14,6 +13,7 @@ import type { PracticeSession } from "@/domain/progress/types";
 import { START_DELAY_MS } from "@/domain/run/scheduler";
 import { pressButton } from "@test/pressButton";
 import { renderApp, reportLayout } from "@test/renderApp";
+import { setWindow, type WindowName } from "@test/setWindow";
 import { createTestServices, type TestServices } from "@test/testServices";
 
 /** The first lessons are at 80 BPM in 4/4. */
@@ -22,12 +22,6 @@ export const BAR_MS = 4 * BEAT_MS;
 /** From Start to the first note, with the default count-in. */
 export const LEAD_IN_MS = START_DELAY_MS + BAR_MS;
 
-const WINDOWS = {
-  portrait: { width: 390, height: 844 },
-  landscape: { width: 844, height: 390 },
-  tablet: { width: 1180, height: 820 },
-};
-
 type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
   lessonId?: string;
   /** Connects the scripted kit, which then plays every note on time. */
@@ -35,12 +29,10 @@ type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
   isFirstOpening?: boolean;
   settings?: Partial<Settings>;
   services?: TestServices;
-  window?: keyof typeof WINDOWS;
+  window?: WindowName;
 };
 
-export async function setWindow(name: keyof typeof WINDOWS) {
-  await act(async () => Dimensions.set({ window: { ...WINDOWS[name], scale: 2, fontScale: 1 } }));
-}
+export { setWindow };
 
 export async function listSavedSessions(store: AppStore): Promise<PracticeSession[]> {
   const sessions: PracticeSession[] = [];
