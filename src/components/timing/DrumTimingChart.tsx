@@ -59,7 +59,9 @@ export function DrumTimingChart({ timings, previousTimings = [] }: DrumTimingCha
     MIN_AXIS_LIMIT_MS,
     ...timings.map((timing) => Math.abs(timing.meanOffsetMs) + timing.spreadMs + AXIS_MARGIN_MS),
   );
-  const rows = [...timings].sort((a, b) => ROW_ORDER.indexOf(a.voice) - ROW_ORDER.indexOf(b.voice));
+  const rows = [...timings].sort(
+    (first, second) => ROW_ORDER.indexOf(first.voice) - ROW_ORDER.indexOf(second.voice),
+  );
   return (
     <Column gap="sm" onLayout={onLayout}>
       {rows.map((timing) => (

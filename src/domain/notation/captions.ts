@@ -32,7 +32,7 @@ export function engraveCounting(bar: Bar): Shape[] {
   return shapes;
 }
 
-/** A beat is counted in its own subdivision, and at least in eighths when the bar has any. */
+/** A beat is counted in its own subdivision, and at least in eighths in a bar with offbeats. */
 function listSyllables({ timeSig, notes }: Bar, beatIndex: number): string[] {
   const { ticksPerBeat } = METERS[timeSig];
   const beatNotes = notes.filter(({ tick }) => Math.floor(tick / ticksPerBeat) === beatIndex);

@@ -16,7 +16,7 @@ export function createSystemMidiInput(clock: Clock, native = loadUsbMidiModule()
     let isWatching = true;
     async function reportSources() {
       const list = await native.listSources().then(
-        (sources): SourceList => ({ sources: sources.map(normalizeName), failure: null }),
+        (sources): SourceList => ({ sources: sources.map(normalizeSourceName), failure: null }),
         (): SourceList => ({ sources: [], failure: "scanFailed" }),
       );
       if (isWatching) listener(list);
@@ -57,7 +57,7 @@ export function createSystemMidiInput(clock: Clock, native = loadUsbMidiModule()
 }
 
 /** CoreMIDI appends "Bluetooth" to a kit's advertised name; both routes must give one name. */
-function normalizeName(source: MidiSource): MidiSource {
+function normalizeSourceName(source: MidiSource): MidiSource {
   const name =
     source.transport === "bluetooth" ? source.name.replace(/ Bluetooth$/, "") : source.name;
   return { ...source, name: name.trim() || "MIDI kit" };

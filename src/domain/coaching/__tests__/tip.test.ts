@@ -183,7 +183,7 @@ test("a bar far under the run's accuracy is named when nothing else explains it"
   expect(getHitsTip(hits)).toMatchObject({ kind: "lowBarAccuracy", bar: 4, accuracy: 50 });
 });
 
-test("low accuracy is the last resort", () => {
+test("low accuracy is reported only when no other fault applies", () => {
   const hits = scatterHits(25, () => true);
 
   expect(getHitsTip(hits, { options: { profile: "expert" } })).toMatchObject({

@@ -17,7 +17,7 @@ test("there is no result before 16 hits", () => {
   expect(measureCalibration(playOffsets(repeatOffsets([40], 15)))).toBeNull();
 });
 
-test("the result is the median, which two wild hits do not move", () => {
+test("the result is the median, which two outliers do not change", () => {
   const hits = playOffsets([...repeatOffsets([40], 14), 300, 400]);
 
   expect(measureCalibration(hits)).toEqual({ status: "measured", offsetMs: 40 });

@@ -23,7 +23,7 @@ test("the bow and the bell both count as the ride", () => {
   expect(detectGestures(["ride", 2000], ["rideBell", 2300])).toEqual(["ride"]);
 });
 
-test("crosstalk does not spoil a gesture", () => {
+test("a gesture is detected despite crosstalk", () => {
   expect(detectGestures(["crash", 2000], ["tom1", 2004, 12], ["crash", 2300])).toEqual(["crash"]);
 });
 

@@ -20,7 +20,7 @@ test("a hit's grade shows at once", () => {
   ]);
 });
 
-test("a closer hit takes the note over, and the first hit becomes extra", () => {
+test("a closer hit replaces the match, and the first hit becomes extra", () => {
   const { run, playHits } = startSimulatedRun(TWO_BARS);
 
   playHits(listSnareHits(0, 400, 490));

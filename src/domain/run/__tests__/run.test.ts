@@ -244,7 +244,7 @@ describe("a change of options", () => {
     expect(run.getBarGrades(1).getSnapshot().notes).toEqual([]);
   });
 
-  test("hands over what was played, as a session of its own", () => {
+  test("emits the played bars as a separate session", () => {
     const { run, events, playHits, advanceToEnd } = startSimulatedRun(TWO_BARS);
     playHits(listSnareHits(0, 480));
 
