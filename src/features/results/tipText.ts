@@ -38,7 +38,7 @@ function explainFault(lesson: Lesson, result: RunResult, fault: Fault): Explanat
     case "uncalibratedLatency":
       return {
         title: `Your hits arrive ${formatOffset(fault.delayMs)}`,
-        advice: `Your ${drum} may be fine: a steady delay usually comes from headphones or a speaker. Calibrate once to take it out.`,
+        advice: `It isn’t just your ${drum}: a steady delay usually comes from headphones or a speaker. Calibrate once to take it out.`,
       };
     case "lowBarAccuracy":
       return {

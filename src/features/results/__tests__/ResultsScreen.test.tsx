@@ -40,6 +40,13 @@ function getButton(name) {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
+test("a run without hits offers no worst bar to loop", async () => {
+  await openResults({ performance: { omittedRatio: 1 } });
+
+  expect(screen.getByText("Nothing played")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Loop worst bar" })).toBeNull();
+});
+
 describe("the score", () => {
   test("shows accuracy, stars and the count of each grade", async () => {
     await openResults({ performance: { omittedRatio: 0.2 } });

@@ -4,11 +4,15 @@ import { Button, Row, Text } from "@/components/ui";
 import { useActiveInput } from "@/features/kit";
 import { useAppSelector } from "@/store/hooks";
 import { selectSettings } from "@/store/settingsSlice";
-import { spacing, useWindowLayout } from "@/theme";
+import { sizes, spacing, useWindowLayout } from "@/theme";
 
 import type { ResultNavigation } from "../hooks/useResultNavigation";
 
-type ResultActionsProps = { navigation: ResultNavigation; onLoopWorstBar: () => void };
+type ResultActionsProps = {
+  navigation: ResultNavigation;
+  /** Undefined for a run without hits, which has no worst bar. */
+  onLoopWorstBar?: () => void;
+};
 
 export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps) {
   const { hasNextLesson, isNextLessonUnlocked } = navigation;
@@ -17,9 +21,8 @@ export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps
   const hasKit = useActiveInput().kind === "kit";
   const isRetryPrimary = hasNextLesson && !isNextLessonUnlocked;
   const rowSize = isTablet ? "large" : "medium";
-  const mainButtonProps = hasTwoColumns
-    ? ({ size: rowSize, style: styles.rowButton } as const)
-    : {};
+  const isOneRow = hasTwoColumns || !onLoopWorstBar;
+  const mainButtonProps = isOneRow ? ({ size: rowSize, style: styles.rowButton } as const) : {};
 
   const mainButton = hasNextLesson ? (
     <Button
@@ -36,7 +39,7 @@ export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps
 
   return (
     <>
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" style={isTablet && styles.tabletRow}>
         <Button
           label="Retry"
           icon="refresh"
@@ -45,17 +48,19 @@ export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps
           onPress={navigation.retryRun}
           style={styles.rowButton}
         />
-        <Button
-          label="Loop worst bar"
-          icon="repeat"
-          variant="secondary"
-          size={rowSize}
-          onPress={onLoopWorstBar}
-          style={styles.rowButton}
-        />
-        {hasTwoColumns && mainButton}
+        {onLoopWorstBar && (
+          <Button
+            label="Loop worst bar"
+            icon="repeat"
+            variant="secondary"
+            size={rowSize}
+            onPress={onLoopWorstBar}
+            style={styles.rowButton}
+          />
+        )}
+        {isOneRow && mainButton}
       </Row>
-      {!hasTwoColumns && mainButton}
+      {!isOneRow && mainButton}
       {isHandsFreeOn && hasKit && (
         <Text variant="caption" color="muted" align="center">
           {isNextLessonUnlocked
@@ -68,5 +73,6 @@ export function ResultActions({ navigation, onLoopWorstBar }: ResultActionsProps
 }
 
 const styles = StyleSheet.create({
+  tabletRow: { width: "100%", maxWidth: sizes.readingWidth, alignSelf: "center" },
   rowButton: { flexGrow: 1, flexShrink: 1, minWidth: 112, paddingHorizontal: spacing.md },
 });

@@ -5,7 +5,7 @@ import { applyOpacity, createStylesHook, spacing } from "@/theme";
 import type { TipText } from "../tipText";
 
 const ACTION_ICONS: Partial<Record<TipAction["type"], IconName>> = {
-  calibrate: "timer",
+  calibrate: "ear",
   connectKit: "link",
   nextLesson: "arrow-forward-circle",
 };
@@ -35,7 +35,13 @@ export function TipCard({ text, action, hasFault, onAction }: TipCardProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { gap: spacing.xxs, paddingTop: spacing.md + spacing.xxs, paddingBottom: spacing.xxs },
+  card: {
+    width: "100%",
+    justifyContent: "center",
+    gap: spacing.xxs,
+    paddingTop: spacing.md + spacing.xxs,
+    paddingBottom: spacing.xxs,
+  },
   fault: { backgroundColor: colors.brassTint, borderColor: colors.brassBorder },
   noFault: { backgroundColor: colors.perfectTint, borderColor: applyOpacity(colors.perfect, 0.25) },
   action: { alignSelf: "flex-start", marginTop: -spacing.xs },

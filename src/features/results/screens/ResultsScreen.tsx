@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DrumTimingChart } from "@/components/timing/DrumTimingChart";
-import { AdaptiveColumns, Card, Header, Screen } from "@/components/ui";
+import { Card, Header, Screen } from "@/components/ui";
 import { getCourse } from "@/content/catalog";
 import { getWorstBarNumber } from "@/domain/coaching/barSummaries";
 import { measureDynamics } from "@/domain/coaching/dynamics";
@@ -22,6 +22,7 @@ import { DriftCard } from "../components/DriftCard";
 import { DynamicsCard } from "../components/DynamicsCard";
 import { InputNotices } from "../components/InputNotices";
 import { ResultActions } from "../components/ResultActions";
+import { ResultLayout } from "../components/ResultLayout";
 import { ScoreCard } from "../components/ScoreCard";
 import { TakeReview } from "../components/TakeReview";
 import { TipCard } from "../components/TipCard";
@@ -58,19 +59,27 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
     gesture === "crash" ? navigation.retryRun() : navigation.openNextLesson(),
   );
 
-  const summary = (
+  const loopWorstBar = () => navigation.startDrill(createBarLoop(lesson, result, worstBar));
+
+  const score = (
     <>
       <ScoreCard result={result} previousProgress={previousProgress} />
       <CountsCard counts={result.counts} />
-      {isFirstPass && course && isCourseFinished(course, progressByLesson) && (
-        <CourseCelebration course={course} />
-      )}
-      <TipCard
-        text={describeTip(lesson, result, tip, tipAction)}
-        action={tipAction}
-        hasFault={tip.kind !== "noFault"}
-        onAction={() => navigation.runTipAction(tipAction)}
-      />
+    </>
+  );
+  const celebration = isFirstPass && course && isCourseFinished(course, progressByLesson) && (
+    <CourseCelebration course={course} />
+  );
+  const tipCard = (
+    <TipCard
+      text={describeTip(lesson, result, tip, tipAction)}
+      action={tipAction}
+      hasFault={tip.kind !== "noFault"}
+      onAction={() => navigation.runTipAction(tipAction)}
+    />
+  );
+  const details = (
+    <>
       {hasHits && (
         <Card title="Timing by drum">
           <DrumTimingChart timings={result.perDrum} />
@@ -80,7 +89,7 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
       <InputNotices result={result} onOpenKit={navigation.openDrumCheck} />
     </>
   );
-  const review = (
+  const review = hasHits && (
     <>
       <DriftCard result={result} timeSig={lesson.timeSig} worstBar={worstBar} />
       <TakeReview key={result.id} lesson={lesson} result={result} worstBar={worstBar} />
@@ -95,11 +104,17 @@ export function ResultsScreen({ route }: ScreenProps<"Results">) {
         footer={
           <ResultActions
             navigation={navigation}
-            onLoopWorstBar={() => navigation.startDrill(createBarLoop(lesson, result, worstBar))}
+            onLoopWorstBar={hasHits ? loopWorstBar : undefined}
           />
         }
       >
-        {hasHits ? <AdaptiveColumns first={summary} second={review} /> : summary}
+        <ResultLayout
+          score={score}
+          celebration={celebration}
+          tip={tipCard}
+          details={details}
+          review={review}
+        />
       </Screen>
     </View>
   );
