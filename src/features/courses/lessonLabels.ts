@@ -4,10 +4,10 @@ import { STAR_ACCURACIES } from "@/domain/grading/score";
 import { countStars } from "@/domain/lesson/progression";
 import type { ProgressByLesson } from "@/domain/progress/types";
 
-/** Returns text such as "Backbeats · 4 of 12". */
+/** Returns text such as "Backbeats · 4 of 12", with no line break inside the position. */
 export function formatCoursePosition(lesson: CatalogLesson): string {
   const course = getCourse(lesson.courseId);
-  return `${course.title} · ${lesson.order} of ${course.lessonIds.length}`;
+  return `${course.title} · ${lesson.order}\u00A0of\u00A0${course.lessonIds.length}`;
 }
 
 /** Returns text such as "80 BPM · 4/4 · 8 bars". */

@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { ScrollView } from "react-native";
 
-import { Card, Column, Row, Text } from "@/components/ui";
+import { Card, Column, HeroCard, Icon, Row, Text } from "@/components/ui";
 import { COURSES } from "@/content/catalog";
 import type { CatalogCourse } from "@/content/types";
 import { useAppSelector } from "@/store/hooks";
@@ -48,14 +48,17 @@ export function CourseSplitView({ initialCourse }: { initialCourse: CatalogCours
       <Column flex={1}>
         <ScrollView key={selectedCourse.id} showsVerticalScrollIndicator={false}>
           <Card isFlush style={styles.card}>
-            <Column style={styles.heading}>
-              <Text variant="title" role="heading">
+            <HeroCard style={styles.heading}>
+              <Text variant="title" color="onHero" role="heading">
                 {selectedCourse.title}
               </Text>
-              <Text variant="bodySmall" color="muted">
-                {formatStarTotal(selectedCourse.lessonIds, progressByLesson)}
-              </Text>
-            </Column>
+              <Row gap="xs">
+                <Icon name="star" size={15} color="brass" />
+                <Text variant="bodySmall" color="onHeroMuted">
+                  {formatStarTotal(selectedCourse.lessonIds, progressByLesson)}
+                </Text>
+              </Row>
+            </HeroCard>
             <CourseLessons course={selectedCourse} />
           </Card>
         </ScrollView>
@@ -67,5 +70,5 @@ export function CourseSplitView({ initialCourse }: { initialCourse: CatalogCours
 const useStyles = createStylesHook((colors) => ({
   card: { marginBottom: spacing.md },
   selectedCard: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
-  heading: { padding: spacing.lg },
+  heading: { padding: spacing.lg, borderRadius: 0 },
 }));

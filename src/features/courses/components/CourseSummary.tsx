@@ -65,12 +65,14 @@ export function CourseSummary({ course, icon, ...pressableProps }: CourseSummary
           {status}
         </Text>
         {passedCount > 0 && (
-          <ProgressBar
-            value={passedCount}
-            max={course.lessonIds.length}
-            label="Lessons passed"
-            color={isFinished ? "brass" : "primary"}
-          />
+          <View style={styles.progress}>
+            <ProgressBar
+              value={passedCount}
+              max={course.lessonIds.length}
+              label="Lessons passed"
+              color={isFinished ? "brass" : "primary"}
+            />
+          </View>
         )}
       </Column>
     </Touchable>
@@ -92,5 +94,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.inset,
   },
+  progress: { marginTop: spacing.xxs },
   finishedThumbnail: { backgroundColor: colors.brassTint },
 }));

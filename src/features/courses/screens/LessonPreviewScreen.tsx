@@ -40,7 +40,8 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
   const openLesson = useOpenLesson("replace");
   const needsPro = isProLocked(lesson, useAppSelector(selectIsPro));
   const lessonToPlay = findOpenLesson(lesson, useAppSelector(selectProgressByLesson));
-  const { hasTwoColumns } = useWindowLayout();
+  const { hasTwoColumns, isLandscape } = useWindowLayout();
+  const isSideBySide = hasTwoColumns && isLandscape;
 
   const mainAction = needsPro
     ? {
@@ -90,13 +91,14 @@ function LessonPreview({ navigation, route }: ScreenProps<"LessonPreview">) {
     >
       <View ref={contentRef} collapsable={false}>
         <AdaptiveColumns
+          isStacked={!isSideBySide}
           first={
             <>
               {heading}
-              {hasTwoColumns ? introduction : staff}
+              {isSideBySide ? introduction : staff}
             </>
           }
-          second={hasTwoColumns ? staff : introduction}
+          second={isSideBySide ? staff : introduction}
         />
       </View>
     </Screen>
