@@ -23,9 +23,14 @@ const CONTENT_BY_KIND: Record<NextLessonState["kind"], CardContent> = {
 
 export function NextLessonCard({ kind, lesson }: NextLessonState) {
   const { colors } = useTheme();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isLandscape } = useWindowLayout();
   const openLesson = useOpenLesson();
   const { overline, message, action, icon } = CONTENT_BY_KIND[kind];
+  const button = (
+    <Button variant="brass" icon={icon} label={action} onPress={() => openLesson(lesson)} />
+  );
+  // A phone in landscape shows only the top of the card without scrolling.
+  const isButtonFirst = isLandscape && !isTablet;
   return (
     <HeroCard>
       <Column gap={isTablet ? "md" : "sm"}>
@@ -40,6 +45,7 @@ export function NextLessonCard({ kind, lesson }: NextLessonState) {
             {formatLessonDetails(lesson)}
           </Text>
         </Column>
+        {isButtonFirst && button}
         <StaffPreview
           pattern={lesson}
           bar={lesson.previewBar}
@@ -49,7 +55,7 @@ export function NextLessonCard({ kind, lesson }: NextLessonState) {
         />
         {isTablet && <Text color="onHeroMuted">{lesson.introduction.idea}</Text>}
         {message !== undefined && <Text color="onHero">{message}</Text>}
-        <Button variant="brass" icon={icon} label={action} onPress={() => openLesson(lesson)} />
+        {!isButtonFirst && button}
       </Column>
     </HeroCard>
   );
