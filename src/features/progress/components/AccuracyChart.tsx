@@ -61,9 +61,9 @@ export function AccuracyChart({ weeks, width, height }: AccuracyChartProps) {
       spacing={(width - 2 * MARKER_MARGIN) / (weeks.length - 1)}
       yAxisOffset={axis.min}
       maxValue={axis.max - axis.min}
-      mostNegativeValue={0}
       noOfSections={SECTION_COUNT}
-      noOfSectionsBelowXAxis={0}
+      // The drawing ends at its lowest section, and would cut a marker at 0% in half.
+      noOfSectionsBelowXAxis={1}
       xAxisColor={colors.border}
       rulesColor={colors.inset}
       rulesType="solid"

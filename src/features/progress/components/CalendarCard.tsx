@@ -14,10 +14,13 @@ import {
 } from "@/domain/progress/dates";
 import { formatDuration } from "@/domain/progress/duration";
 import { DAILY_GOAL_SEC, type DayStatus } from "@/domain/progress/streaks";
-import { spacing } from "@/theme";
+import { sizes, spacing, useWindowLayout } from "@/theme";
 
 import { useHistoryQuery } from "../hooks/useHistoryQuery";
 import { CalendarDay, DayDisc } from "./CalendarDay";
+
+/** A narrower window fits seven touch targets only without the screen's gutters. */
+const MIN_INSET_WINDOW_WIDTH = WEEKDAY_INITIALS.length * sizes.touchTarget + 2 * (spacing.lg + 1);
 
 type CalendarCardProps = {
   /** The calendar pages back as far as the month of this date. */
@@ -27,6 +30,7 @@ type CalendarCardProps = {
 };
 
 export function CalendarCard({ firstDate, today, onOpenDay }: CalendarCardProps) {
+  const isFullWidth = useWindowLayout().width < MIN_INSET_WINDOW_WIDTH;
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = shiftDate(getMonthStart(today), { months: monthOffset });
   const month = useHistoryQuery(
@@ -37,7 +41,7 @@ export function CalendarCard({ firstDate, today, onOpenDay }: CalendarCardProps)
   );
 
   return (
-    <Card isFlush>
+    <Card isFlush style={isFullWidth && styles.fullWidth}>
       <Row style={styles.header}>
         <Text variant="rowTitle" role="heading" aria-live="polite" style={styles.fill}>
           {formatMonth(monthStart)}
@@ -111,6 +115,12 @@ function LegendItem({ status, label }: { status: DayStatus; label: string }) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: {
+    marginHorizontal: -spacing.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   header: { padding: spacing.xs, paddingLeft: spacing.lg },
   fill: { flex: 1 },
   footer: { padding: spacing.md, paddingTop: spacing.sm },
