@@ -57,8 +57,9 @@ function HeaderReadouts({ player: { lesson, run } }: { player: Player }) {
 
 /** During a run the pads replace the controls, where a stray finger would restart it. */
 function PadArea({ player }: { player: Player }) {
+  const { isLandscape } = useWindowLayout();
   return (
-    <Column gap="md" style={styles.padArea}>
+    <Column gap="md" style={isLandscape ? styles.landscapePadArea : styles.portraitPadArea}>
       {player.isRunning ? (
         <>
           <BarProgress player={player} />
@@ -76,5 +77,6 @@ function PadArea({ player }: { player: Player }) {
 
 const styles = StyleSheet.create({
   toolbar: { paddingVertical: spacing.xs + spacing.xxs },
-  padArea: { height: "34%", minHeight: 250 },
+  landscapePadArea: { height: "34%", minHeight: 270 },
+  portraitPadArea: { height: "37%", minHeight: 370 },
 });
