@@ -2,8 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { ScanFailure } from "@/services/midi/midiInput";
+import { pressButton } from "@test/pressButton";
 
-import { pressButton, renderKitApp } from "./renderKitApp";
+import { renderKitApp } from "./renderKitApp";
 
 async function openKitConnect() {
   const app = await renderKitApp();

@@ -5,8 +5,6 @@ import { selectKitProfiles } from "@/store/kitSlice";
 import type { ScriptedKit } from "@dev/midi/scriptedKit";
 import { renderApp } from "@test/renderApp";
 
-export { pressButton } from "@test/pressButton";
-
 /** Renders the app on Home, with the scripted kit connected if `connectedKit` is given. */
 export async function renderKitApp(connectedKit?: Partial<KitIdentity>) {
   const app = await renderApp();

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, renderKitApp } from "./renderKitApp";
+import { pressButton } from "@test/pressButton";
+
+import { renderKitApp } from "./renderKitApp";
 
 async function openSavedKits() {
   const app = await renderKitApp({});

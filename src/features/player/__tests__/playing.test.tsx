@@ -1,10 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { reportLayout } from "@test/renderApp";
+import { setWindow } from "@test/setWindow";
 import { createTestServices } from "@test/testServices";
 import { pressButton } from "@test/pressButton";
 
-import { BAR_MS, BEAT_MS, LEAD_IN_MS, renderPlayer, setWindow } from "./renderPlayer";
+import { BAR_MS, BEAT_MS, LEAD_IN_MS, renderPlayer } from "./renderPlayer";
 
 const queryButton = (name: string) => screen.queryByRole("button", { name });
 
