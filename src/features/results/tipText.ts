@@ -18,7 +18,7 @@ function formatVoice(voice: DrumVoice): string {
 }
 
 /** Returns a drum that was on time and that is written together with `voice` throughout `bar`. */
-function findSteadyPartner(lesson: Lesson, result: RunResult, voice: DrumVoice, bar: number) {
+function findReferenceVoice(lesson: Lesson, result: RunResult, voice: DrumVoice, bar: number) {
   const listTicks = (noteVoice: DrumVoice) =>
     lesson.notes
       .filter((note) => note.bar === bar && note.voice === noteVoice)
@@ -70,8 +70,8 @@ function explainFault(lesson: Lesson, result: RunResult, fault: Fault): Explanat
       };
     case "early":
     case "late": {
-      const partner = findSteadyPartner(lesson, result, fault.voice, bar);
-      const reference = partner ? formatVoice(partner) : "click";
+      const referenceVoice = findReferenceVoice(lesson, result, fault.voice, bar);
+      const reference = referenceVoice ? formatVoice(referenceVoice) : "click";
       return {
         title: `Your ${drum} is ${formatOffset(fault.offsetMs)}`,
         advice:

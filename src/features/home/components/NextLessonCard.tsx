@@ -23,14 +23,14 @@ const CONTENT_BY_KIND: Record<NextLessonState["kind"], CardContent> = {
 
 export function NextLessonCard({ kind, lesson }: NextLessonState) {
   const { colors } = useTheme();
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, isLandscapePhone } = useWindowLayout();
   const openLesson = useOpenLesson();
   const { overline, message, action, icon } = CONTENT_BY_KIND[kind];
   const button = (
     <Button variant="brass" icon={icon} label={action} onPress={() => openLesson(lesson)} />
   );
   // A phone in landscape shows only the top of the card without scrolling.
-  const isButtonFirst = isLandscape && !isTablet;
+  const isButtonFirst = isLandscapePhone;
   return (
     <HeroCard>
       <Column gap={isTablet ? "md" : "sm"}>

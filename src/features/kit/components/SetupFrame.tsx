@@ -20,15 +20,14 @@ type SetupFrameProps = {
 /** A phone in landscape has no height for the steps or a footer, so its actions join the header. */
 export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: SetupFrameProps) {
   const navigation = useStackNavigation();
-  const { isLandscape, isTablet } = useWindowLayout();
-  const isShort = isLandscape && !isTablet;
+  const { isLandscape, isTablet, isLandscapePhone } = useWindowLayout();
   const buttons = actions.length > 0 && (
-    <Row gap="sm" align="stretch" style={!isShort && styles.footerActions}>
+    <Row gap="sm" align="stretch" style={!isLandscapePhone && styles.footerActions}>
       {actions.map((action) => (
         <Button
           key={action.label}
-          size={isShort ? "medium" : "large"}
-          style={!isShort && styles.footerAction}
+          size={isLandscapePhone ? "medium" : "large"}
+          style={!isLandscapePhone && styles.footerAction}
           {...action}
         />
       ))}
@@ -40,14 +39,14 @@ export function SetupFrame({ stepIndex, actions = [], isScrollable, children }: 
         <Header
           title={stepIndex === null ? "Calibration" : "Connect your kit"}
           onBack={navigation.goBack}
-          trailing={isShort && buttons}
+          trailing={isLandscapePhone && buttons}
         />
       }
-      footer={!isShort && buttons}
+      footer={!isLandscapePhone && buttons}
       width={isLandscape ? "page" : "reading"}
       isScrollable={isScrollable}
     >
-      {stepIndex !== null && !isShort && <SetupSteps currentIndex={stepIndex} />}
+      {stepIndex !== null && !isLandscapePhone && <SetupSteps currentIndex={stepIndex} />}
       <Column gap="md" justify={isTablet ? "center" : "flex-start"} style={styles.content}>
         {children}
       </Column>

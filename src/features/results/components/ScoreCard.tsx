@@ -7,7 +7,7 @@ import type { LessonProgress } from "@/domain/progress/types";
 import type { RunResult } from "@/domain/run/result";
 import { motion, spacing } from "@/theme";
 
-import { describeVerdict } from "../verdictText";
+import { describeOutcome } from "../outcomeText";
 import { ScaleIn } from "./ScaleIn";
 
 const STAR_SIZE = 32;
@@ -36,7 +36,7 @@ function EarnedStars({ count }: { count: number }) {
 type ScoreCardProps = { result: RunResult; previousProgress?: LessonProgress };
 
 export function ScoreCard({ result, previousProgress }: ScoreCardProps) {
-  const { headline, explanation } = describeVerdict(result, previousProgress);
+  const { headline, explanation } = describeOutcome(result, previousProgress);
   const accuracyText = formatAccuracy(result.accuracy);
   return (
     <HeroCard style={styles.card}>

@@ -3,7 +3,7 @@ import { PASS_ACCURACY } from "@/domain/grading/score";
 import type { LessonProgress } from "@/domain/progress/types";
 import type { FailureReason, RunResult } from "@/domain/run/result";
 
-type Verdict = { headline: string; explanation: string | null };
+type OutcomeText = { headline: string; explanation: string | null };
 
 function explainFailure(reason: FailureReason, tempoPct: number): string {
   switch (reason) {
@@ -21,7 +21,7 @@ function explainFailure(reason: FailureReason, tempoPct: number): string {
 }
 
 /** Says whether the run passed and, if it did not, why. */
-export function describeVerdict(result: RunResult, previousProgress?: LessonProgress): Verdict {
+export function describeOutcome(result: RunResult, previousProgress?: LessonProgress): OutcomeText {
   const { accuracy, qualifyingAccuracy, failureReason, tempoPct } = result;
   if (result.hitCount === 0) {
     return { headline: "Nothing played", explanation: "A run without hits is not saved." };
