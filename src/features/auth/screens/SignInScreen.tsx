@@ -93,7 +93,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
           </Text>
           <Button
             variant="text"
-            label="Privacy Policy"
+            label="Privacy policy"
             onPress={() => navigation.navigate("Privacy")}
           />
         </Row>
