@@ -1,7 +1,6 @@
 import { openDatabase } from "@/database/database";
 import type { PracticeSession } from "@/domain/progress/types";
 import type { Services } from "@/services/services";
-import { runOwnerTransaction } from "@/store/ownerData";
 import { loadStartupData } from "@/store/startup";
 import { type AppStore, createStore, type RootState } from "@/store/store";
 import { syncAccount } from "@/store/synchronization";
@@ -9,6 +8,7 @@ import { syncAccount } from "@/store/synchronization";
 import { signInTestUser } from "./account";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createNodeSqlDriver } from "./nodeSqlDriver";
+import { listStoredSessions } from "./storedSessions";
 import { createTestServices, type TestServices } from "./testServices";
 
 export type TestDevice<DeviceServices extends Services = TestServices> = {
@@ -34,13 +34,7 @@ export async function launchDevice<DeviceServices extends Services>(
     store,
     dispatch: store.dispatch,
     select: (selector) => selector(store.getState()),
-    async listSessions() {
-      const statement = "SELECT json FROM practice_sessions WHERE owner_id = ? ORDER BY id";
-      const rows = await store.dispatch(
-        runOwnerTransaction((sql, ownerId) => sql.query<{ json: string }>(statement, [ownerId])),
-      );
-      return rows.map((row) => JSON.parse(row.json));
-    },
+    listSessions: () => listStoredSessions(store),
   };
 }
 

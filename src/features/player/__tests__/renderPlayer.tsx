@@ -1,12 +1,9 @@
 import { act } from "@testing-library/react-native";
-import { DateTime } from "luxon";
 
 import { getLesson } from "@/content/catalog";
-import { listDaySessions } from "@/database/history";
 import type { Settings } from "@/domain/settings/settings";
 import type { StackParams } from "@/routes";
 import { markIntroductionSeen } from "@/store/onboardingSlice";
-import { runOwnerTransaction } from "@/store/ownerData";
 import { updateSettings } from "@/store/settingsSlice";
 import type { AppStore } from "@/store/store";
 import type { PracticeSession } from "@/domain/progress/types";
@@ -14,6 +11,7 @@ import { START_DELAY_MS } from "@/domain/run/scheduler";
 import { pressButton } from "@test/pressButton";
 import { renderApp, reportLayout } from "@test/renderApp";
 import { setWindow, type WindowName } from "@test/setWindow";
+import { listStoredSessions } from "@test/storedSessions";
 import { createTestServices, type TestServices } from "@test/testServices";
 
 /** The first lessons are at 80 BPM in 4/4. */
@@ -34,17 +32,9 @@ type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
 
 export { setWindow };
 
+/** The read waits for the queued writes, which update the screen. */
 export async function listSavedSessions(store: AppStore): Promise<PracticeSession[]> {
-  const sessions: PracticeSession[] = [];
-  await act(() =>
-    store.dispatch(
-      runOwnerTransaction(async (sql, ownerId) => {
-        const rows = await listDaySessions(sql, ownerId, DateTime.now().toISODate());
-        sessions.push(...rows.map((row) => row.session));
-      }),
-    ),
-  );
-  return sessions;
+  return act(() => listStoredSessions(store));
 }
 
 /** Renders the app with the Player open, by default on lesson 1: quarter notes on the snare. */

@@ -1,10 +1,12 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { Settings } from "@/domain/settings/settings";
 import { selectSettings, updateSettings } from "@/store/settingsSlice";
 import { getNativeSlider } from "@test/getNativeSlider";
 import { renderApp } from "@test/renderApp";
 import { launchDevice } from "@test/testDevice";
+
+afterEach(() => jest.useRealTimers());
 
 async function renderSettings(settings: Partial<Settings> = {}, { isPro = false } = {}) {
   const app = await renderApp({
@@ -68,11 +70,11 @@ describe("latency offset", () => {
   });
 
   test("is stored when the slider moves without a drag", async () => {
+    jest.useFakeTimers();
     const { store } = await renderSettings();
     await fireEvent(getNativeSlider("Latency offset"), "valueChange", 0);
-    await waitFor(() => expect(selectSettings(store.getState()).latencyOffsetMs).toBe(-100), {
-      timeout: 10_000,
-    });
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(selectSettings(store.getState()).latencyOffsetMs).toBe(-100);
   });
 
   test.each([
