@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { RESOLUTIONS } from "@/domain/composition/types";
 import { PROFILES } from "@/domain/grading/profiles";
 import { TIME_SIGNATURES } from "@/domain/lesson/meter";
 import { DRUM_VOICES } from "@/domain/lesson/voices";
@@ -87,7 +88,7 @@ const compositionSchema: SchemaOf<"Composition"> = z.object({
   bpm: z.int().positive(),
   timeSig: z.enum(TIME_SIGNATURES),
   bars: z.int().positive(),
-  resolution: z.enum(["eighth", "sixteenth", "triplet"]),
+  resolution: z.enum(RESOLUTIONS),
   cells: z.array(z.object({ step: count, voice, accent: z.boolean() })),
   createdAt: instant,
   updatedAt: instant,

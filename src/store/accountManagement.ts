@@ -1,8 +1,7 @@
-import { DateTime } from "luxon";
-
 import { createApiClient } from "@/api/client";
 import { eraseAccount } from "@/database/accounts";
 import { storedUser, updateProfile } from "@/database/profile";
+import { getLocalDate } from "@/domain/progress/dates";
 
 import { userLoaded } from "./accountSlice";
 import { runAuthenticated } from "./authentication";
@@ -34,7 +33,7 @@ export function shareAccountData(): AppThunk {
     const data = await dispatch(
       runAuthenticated(({ token }) => createApiClient(services, token).exportAccount()),
     );
-    const fileName = `stickwise-data-${DateTime.now().toISODate()}.json`;
+    const fileName = `stickwise-data-${getLocalDate(Date.now())}.json`;
     await services.fileSharer.shareJson(fileName, JSON.stringify(data, null, 2));
   };
 }

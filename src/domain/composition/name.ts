@@ -1,10 +1,6 @@
 /** In Unicode code points, as the server counts them. */
 export const MAX_NAME_LENGTH = 40;
 
-export function normalizeName(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
-}
-
 /** Returns a message for a normalized `name` that cannot be saved. */
 export function getNameError(name: string): string | undefined {
   const length = [...name].length;

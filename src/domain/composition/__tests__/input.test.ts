@@ -1,4 +1,5 @@
-import { getNameError, normalizeName } from "../name";
+import { normalizeName } from "../../text/normalizeName";
+import { getNameError } from "../name";
 import { addTap, getTappedBpm, parseBpm } from "../tempoInput";
 
 describe("names", () => {

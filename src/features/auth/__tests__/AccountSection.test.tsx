@@ -60,7 +60,7 @@ describe("the display name", () => {
     expect(screen.getByDisplayValue("Night owl")).toBeOnTheScreen();
   });
 
-  test("is not discarded without a question", async () => {
+  test("is not discarded without a confirmation", async () => {
     await openAccountSection();
     await typeName("Night owl");
 

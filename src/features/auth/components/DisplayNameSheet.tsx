@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { Button, Confirmation, Notice, Sheet, TextField, useAsyncAction } from "@/components/ui";
 import { MAX_DISPLAY_NAME_LENGTH } from "@/domain/account/types";
+import { normalizeName } from "@/domain/text/normalizeName";
 import { updateDisplayName } from "@/store/accountManagement";
 import { useAppDispatch } from "@/store/hooks";
 
@@ -17,7 +18,7 @@ export function DisplayNameSheet({
   const dispatch = useAppDispatch();
   const [text, setText] = useState(initialName);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const name = text.replace(/\s+/g, " ").trim();
+  const name = normalizeName(text);
   const isTooLong = [...name].length > MAX_DISPLAY_NAME_LENGTH;
 
   const save = useAsyncAction(async () => {

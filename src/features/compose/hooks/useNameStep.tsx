@@ -8,7 +8,8 @@ import {
   TextField,
   useAsyncAction,
 } from "@/components/ui";
-import { getNameError, MAX_NAME_LENGTH, normalizeName } from "@/domain/composition/name";
+import { getNameError, MAX_NAME_LENGTH } from "@/domain/composition/name";
+import { normalizeName } from "@/domain/text/normalizeName";
 
 import { WRITE_FAILURE_MESSAGE } from "../labels";
 

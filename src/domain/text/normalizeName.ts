@@ -1,0 +1,3 @@
+export function normalizeName(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
