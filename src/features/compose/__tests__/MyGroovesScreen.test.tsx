@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { getCompositionLessonId } from "@/domain/composition/conversion";
 import { saveComposition } from "@/store/compositionEdits";
 import { saveRun } from "@/store/runs";
+import { signInTestUser } from "@test/account";
 import { pressButton } from "@test/pressButton";
 import { createTestDraft, createTestRun } from "@test/records";
 import { renderApp } from "@test/renderApp";
@@ -48,6 +49,18 @@ async function renderConflict() {
 }
 
 describe("the list", () => {
+  test("does not call an account empty before its first sync has ended", async () => {
+    const app = await renderApp();
+    await act(async () => {
+      await signInTestUser(app);
+      app.services.network.delayNextResponse(() => new Promise(() => {}));
+    });
+
+    await app.openScreen("MyGrooves");
+
+    expect(screen.getByText("Looking for your grooves…")).toBeOnTheScreen();
+  });
+
   test("leads from its empty state to a starter in Compose", async () => {
     const app = await renderMyGrooves();
 

@@ -20,6 +20,7 @@ import { duplicateComposition, keepLosingVersion } from "@/store/compositionEdit
 import { selectCompositions, selectLosingVersions } from "@/store/compositionsSlice";
 import { selectDraftContent, selectHasUnsavedChanges } from "@/store/editorSlice";
 import { useAppSelector } from "@/store/hooks";
+import { selectSyncState } from "@/store/syncSlice";
 
 import { GridIllustration } from "../components/GridIllustration";
 import { NewGrooveSheet } from "../components/NewGrooveSheet";
@@ -41,6 +42,10 @@ export function MyGroovesScreen({ navigation }: ScreenProps<"MyGrooves">) {
   const losingVersions = useAppSelector(selectLosingVersions);
   const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
   const draftTitle = getTitle(useAppSelector(selectDraftContent));
+  const isFirstSyncRunning = useAppSelector((state) => {
+    const { isSyncing, lastOutcome } = selectSyncState(state);
+    return isSyncing && lastOutcome === null;
+  });
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
   const copy = useLimitedSave();
@@ -107,7 +112,7 @@ export function MyGroovesScreen({ navigation }: ScreenProps<"MyGrooves">) {
         <>
           <EmptyState
             illustration={<GridIllustration />}
-            title="No grooves yet"
+            title={isFirstSyncRunning ? "Looking for your grooves…" : "No grooves yet"}
             message="Build a pattern on the grid, hear it, then practise it for a score like any lesson."
           >
             <Button label="Write a groove" onPress={showNewGrooveSheet} />
