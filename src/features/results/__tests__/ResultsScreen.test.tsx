@@ -1,38 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { getCourse, getLesson } from "@/content/catalog";
-import { createRunRecord } from "@/domain/run/result";
 import { getRouteId } from "@/services/audioRoute/audioRoute";
 import { saveCalibration } from "@/store/kitSlice";
-import { selectProgressByLesson } from "@/store/lessonProgressSlice";
-import { saveRun } from "@/store/runs";
-import { passLessons } from "@test/passLessons";
-import { renderApp, reportLayout } from "@test/renderApp";
-import { listExactHits, playPattern, playPerformance } from "@test/simulatedRun";
+import { listExactHits, playPattern } from "@test/simulatedRun";
 
-const QUARTERS = getLesson("pulse-01");
+import { openResults, QUARTERS, RUSHED_BAR } from "./openResults";
+
 const ROCK_BEAT = getLesson("pulse-05");
-const RUSHED_BAR = { offsetMsByBar: { 6: -50 } };
 
-/** Saves a simulated run and opens its results, as the Player does. */
-async function openResults({
-  lesson = QUARTERS,
-  performance = {},
-  setup = {},
-  resultChanges = {},
-  passedLessonIds = [],
-} = {}) {
-  const app = await renderApp({ prepareStore: (store) => passLessons(store, passedLessonIds) });
-  const previousProgress = selectProgressByLesson(app.store.getState())[lesson.id];
-  const result = { ...playPerformance(lesson, performance, setup), ...resultChanges };
-  const record = createRunRecord(lesson, result);
-  if (record) await act(() => app.store.dispatch(saveRun(record)));
-  await app.openScreen("Results", { lesson, result, previousProgress });
-  await reportLayout();
-  return app;
-}
-
-function getButton(name) {
+function getButton(name: string) {
   return screen.getByRole("button", { name });
 }
 
@@ -243,61 +220,6 @@ describe("the actions", () => {
     });
 
     expect([getRouteName(), getRouteParams().lesson.id]).toEqual(["Player", lessonId]);
-  });
-});
-
-describe("the review", () => {
-  test("opens on the worst bar with its grades", async () => {
-    await openResults({ performance: RUSHED_BAR });
-
-    expect(screen.getByText("Worst: bar 6")).toBeOnTheScreen();
-    expect(screen.getByRole("img", { name: /^Bar 6: Snare early/ })).toBeOnTheScreen();
-  });
-
-  test("steps from bar to bar", async () => {
-    await openResults({ performance: RUSHED_BAR });
-
-    await fireEvent.press(getButton("Next bar"));
-
-    expect(screen.getByRole("img", { name: /^Bar 7: Snare perfect/ })).toBeOnTheScreen();
-  });
-
-  test("Hear my take plays the recorded timing against the click", async () => {
-    const { services } = await openResults({ performance: { offsetMs: 25 } });
-
-    await fireEvent.press(getButton("Hear my take"));
-    await act(async () => services.clock.advanceBy(3200));
-
-    const [click, hit] = services.audio.scheduledSounds.slice(-2);
-    expect([click.sample, hit.sample]).toEqual(["woodblockHigh", "snare"]);
-    expect(hit.timeMs - click.timeMs).toBeCloseTo(25);
-  });
-
-  test("the staff follows the take", async () => {
-    const { services } = await openResults({ performance: RUSHED_BAR });
-
-    await fireEvent.press(getButton("Hear my take"));
-    await act(async () => services.clock.advanceBy(7000));
-
-    expect(screen.getByText("Bar 2 of 8")).toBeOnTheScreen();
-  });
-
-  test("says so when the sound cannot start", async () => {
-    const { services } = await openResults();
-    services.audio.isStartFailing = true;
-
-    await fireEvent.press(getButton("Hear my take"));
-
-    expect(await screen.findByText(/sound couldn’t start/)).toBeOnTheScreen();
-  });
-
-  test("a repetition shows its accuracy and tempo, and opens in the review", async () => {
-    const options = { isSpeedBuilderOn: true, tempoPct: 70, loop: { firstBar: 2, lastBar: 2 } };
-    await openResults({ setup: { options, durationMs: 24_000 } });
-
-    await fireEvent.press(screen.getByRole("radio", { name: "Repetition 3: 100% at 60 BPM" }));
-
-    expect(screen.getByText("Bar 2, repetition 3")).toBeOnTheScreen();
   });
 });
 
