@@ -1,6 +1,7 @@
 import {
   countCompositions,
   findComposition,
+  listCompositions,
   storedCompositionDraft,
   storeLocalVersion,
 } from "@/database/compositions";
@@ -72,9 +73,13 @@ async function applyDraft(
   );
 }
 
-function storeCopy({ sql, ownerId, createId }: Transaction, original: Composition): Promise<void> {
-  const copy = createFirstVersion(createId(), createCopyContent(original), Date.now());
-  return storeLocalVersion(sql, ownerId, copy);
+async function storeCopy(
+  { sql, ownerId, createId }: Transaction,
+  original: Composition,
+): Promise<void> {
+  const names = (await listCompositions(sql, ownerId)).map(({ name }) => name);
+  const copy = createFirstVersion(createId(), createCopyContent(original, names), Date.now());
+  await storeLocalVersion(sql, ownerId, copy);
 }
 
 /** Creates or updates the composition `draft.id`. Saving the same draft twice stores it once. */

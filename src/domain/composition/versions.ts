@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "./name";
 import type { Composition, CompositionContent } from "./types";
 
-const COPY_SUFFIX = " copy";
+const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
 
 /** Edits to the composition `id`, which need not be saved yet. */
 export type CompositionDraft = {
@@ -26,9 +26,21 @@ export function hasSameMusic(first: CompositionContent, second: CompositionConte
   return serializeMusic(first) === serializeMusic(second);
 }
 
-export function createCopyContent(original: CompositionContent): CompositionContent {
-  const stem = [...original.name].slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length).join("");
-  return { ...getContent(original), name: stem.trimEnd() + COPY_SUFFIX };
+/** Names the copy "… copy", or "… copy 2" and so on while that is among `existingNames`. */
+export function createCopyContent(
+  original: CompositionContent,
+  existingNames: readonly string[],
+): CompositionContent {
+  const stem = [...original.name.replace(COPY_SUFFIX_PATTERN, "")];
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? " copy" : ` copy ${copyNumber}`;
+    const name =
+      stem
+        .slice(0, MAX_NAME_LENGTH - suffix.length)
+        .join("")
+        .trimEnd() + suffix;
+    if (!existingNames.includes(name)) return { ...getContent(original), name };
+  }
 }
 
 export function createFirstVersion(
