@@ -30,8 +30,6 @@ type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
   window?: WindowName;
 };
 
-export { setWindow };
-
 /** The read waits for the queued writes, which update the screen. */
 export async function listSavedSessions(store: AppStore): Promise<PracticeSession[]> {
   return act(() => listStoredSessions(store));

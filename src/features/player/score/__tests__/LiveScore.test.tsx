@@ -8,10 +8,10 @@ import type { BarRange, Pattern } from "@/domain/lesson/types";
 import { ServicesContext } from "@/services/ServicesContext";
 import { parsePattern } from "@test/patterns";
 import { reportLayout } from "@test/renderApp";
+import { setWindow } from "@test/setWindow";
 import { startSimulatedRun } from "@test/simulatedRun";
 import { createTestServices } from "@test/testServices";
 
-import { setWindow } from "../../__tests__/renderPlayer";
 import { LiveScore } from "../LiveScore";
 
 const PATTERN = parsePattern("snare | x x x x |\n\n".repeat(8));
