@@ -25,7 +25,7 @@ export type SimulatedHit = {
   deliveryDelayMs?: number;
 };
 
-type SimulatedRunSetup = {
+export type SimulatedRunSetup = {
   /** Default: Standard at 100% tempo. */
   options?: Partial<RunOptions>;
   sound?: Partial<SoundOptions>;
@@ -137,14 +137,16 @@ export function startSimulatedRun(pattern: Pattern, setup: SimulatedRunSetup = {
   };
 }
 
+export type PatternSetup = SimulatedRunSetup & {
+  hits?: readonly SimulatedHit[];
+  stopTimeMs?: number;
+};
+
 /**
  * Plays `hits` (by default, every note exactly) and returns the result. A loop is stopped at
  * `stopTimeMs`, which defaults to the time of the last hit.
  */
-export function playPattern(
-  pattern: Pattern,
-  setup: SimulatedRunSetup & { hits?: readonly SimulatedHit[]; stopTimeMs?: number } = {},
-): RunResult {
+export function playPattern(pattern: Pattern, setup: PatternSetup = {}): RunResult {
   const { run, playHits, advanceTo, advanceToEnd, getResult } = startSimulatedRun(pattern, setup);
   playHits(setup.hits ?? listExactHits(pattern, setup.options?.tempoPct));
   if (setup.stopTimeMs === undefined) advanceToEnd();

@@ -6,7 +6,7 @@ function parseExample(changes = {}) {
   return parseReplay(JSON.stringify({ ...example, ...changes }));
 }
 
-function createLesson(noteChanges) {
+function createLesson(noteChanges: object) {
   return { ...example.lesson, notes: [{ ...example.lesson.notes[0], ...noteChanges }] };
 }
 

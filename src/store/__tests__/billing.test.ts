@@ -5,6 +5,7 @@ import {
   launchGuestDevice,
   launchSignedInDevice,
   syncDevices,
+  type TestDevice,
 } from "@test/testDevice";
 
 import { purchasePlan, refreshStoreEntitlement } from "../billing";
@@ -43,7 +44,7 @@ test("a guest's purchase is attached to the account at sign-in", async () => {
 });
 
 describe("when the proof cannot be stored", () => {
-  let phone;
+  let phone: TestDevice;
 
   beforeEach(async () => {
     phone = await launchGuestDevice();

@@ -1,9 +1,14 @@
+import type { HitEvent } from "@/domain/grading/types";
 import { parsePattern } from "@test/patterns";
 import { listExactHits, playPattern } from "@test/simulatedRun";
 
 import { measureDynamics } from "../dynamics";
 
-function measureVelocities(steps, velocities, source = "midi") {
+function measureVelocities(
+  steps: string,
+  velocities: number[],
+  source: HitEvent["source"] = "midi",
+) {
   const pattern = parsePattern(steps);
   const hits = listExactHits(pattern).map((hit, index) => ({
     ...hit,

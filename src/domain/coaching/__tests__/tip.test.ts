@@ -1,5 +1,14 @@
+import type { Note } from "@/domain/lesson/types";
+import type { DrumVoice } from "@/domain/lesson/voices";
+import type { Performance } from "@dev/midi/performance";
 import { parsePattern } from "@test/patterns";
-import { listExactHits, playPattern, playPerformance } from "@test/simulatedRun";
+import {
+  listExactHits,
+  playPattern,
+  playPerformance,
+  type SimulatedHit,
+  type SimulatedRunSetup,
+} from "@test/simulatedRun";
 
 import { getWorstBarNumber } from "../barSummaries";
 import { chooseTip } from "../tip";
@@ -13,25 +22,26 @@ const GROOVE = parsePattern(`
 const EXACT_HITS = listExactHits(GROOVE);
 const CALIBRATED = { latency: { calibrationMs: 0 } };
 
-function getPerformanceTip(performance, setup?) {
+function getPerformanceTip(performance: Performance, setup?: SimulatedRunSetup) {
   return chooseTip(GROOVE, playPerformance(GROOVE, performance, setup));
 }
 
-function getHitsTip(hits, setup?) {
+function getHitsTip(hits: SimulatedHit[], setup?: SimulatedRunSetup) {
   return chooseTip(GROOVE, playPattern(GROOVE, { hits, ...setup }));
 }
 
 /** Moves the selected hits of each voice alternately early and late by `offsetMs`. */
-function scatterHits(offsetMs, isSelected) {
-  const signsByVoice = {};
+function scatterHits(offsetMs: number, isSelected: (note: Note) => boolean) {
+  const signsByVoice: Partial<Record<DrumVoice, number>> = {};
   return EXACT_HITS.map((hit) => {
     if (!isSelected(hit.note)) return hit;
-    signsByVoice[hit.voice] = -(signsByVoice[hit.voice] ?? 1);
-    return { ...hit, timeMs: hit.timeMs + signsByVoice[hit.voice] * offsetMs };
+    const sign = -(signsByVoice[hit.voice] ?? 1);
+    signsByVoice[hit.voice] = sign;
+    return { ...hit, timeMs: hit.timeMs + sign * offsetMs };
   });
 }
 
-function omitHits(isOmitted) {
+function omitHits(isOmitted: (note: Note) => boolean) {
   return EXACT_HITS.filter((hit) => !isOmitted(hit.note));
 }
 
@@ -113,7 +123,7 @@ describe("missed notes", () => {
 
   test("are a wrong voice when half of them have an extra hit of one other voice", () => {
     const hits = omitHits(({ voice, bar }) => voice === "snare" && bar > 2).map((hit) =>
-      hit.voice === "snare" ? { ...hit, voice: "tom1" } : hit,
+      hit.voice === "snare" ? { ...hit, voice: "tom1" as const } : hit,
     );
 
     expect(getHitsTip(hits)).toEqual({
@@ -129,7 +139,7 @@ test.each([
   [7, { kind: "noFault" }],
   [8, { kind: "extra", voice: "ride", extraCount: 8 }],
 ])("extra hits are a fault from 15%% of the notes: %d of 48", (extraCount, expected) => {
-  const extras = Array.from({ length: extraCount }, (_, index) => ({
+  const extras: SimulatedHit[] = Array.from({ length: extraCount }, (_, index) => ({
     voice: "ride",
     timeMs: index * 960,
   }));
@@ -194,7 +204,7 @@ test("low accuracy is reported only when no other fault applies", () => {
 
 describe("the worst bar", () => {
   test("counts an extra hit in the bar where it fell", () => {
-    const hits = [...EXACT_HITS, { voice: "crash", timeMs: 2 * 1920 }];
+    const hits: SimulatedHit[] = [...EXACT_HITS, { voice: "crash", timeMs: 2 * 1920 }];
 
     expect(getWorstBarNumber(playPattern(GROOVE, { hits }))).toBe(3);
   });
@@ -207,7 +217,7 @@ describe("the worst bar", () => {
 
   test("on a full tie is the earliest bar that has notes", () => {
     const pattern = parsePattern("snare | . . . . | x . . . | x . . . |");
-    const hits = [...listExactHits(pattern), { voice: "snare", timeMs: 100 }];
+    const hits: SimulatedHit[] = [...listExactHits(pattern), { voice: "snare", timeMs: 100 }];
 
     expect(getWorstBarNumber(playPattern(pattern, { hits }))).toBe(2);
   });

@@ -1,17 +1,19 @@
-import { parsePattern } from "@test/patterns";
+import type { Performance } from "@dev/midi/performance";
+import { parseLesson } from "@test/patterns";
 import { playPerformance } from "@test/simulatedRun";
 
 import { chooseTip } from "../tip";
 import { chooseTipAction } from "../tipAction";
 
-const LESSON = parsePattern(`
+const LESSON = parseLesson(`
   ride | x x x x | x x x x | x x x x |
   kick | x . . . | x . x x | x . x . |`);
 
-function chooseAction(performance, options = {}, access = {}) {
+function chooseAction(performance: Performance, options = {}, access = {}) {
   const result = playPerformance(LESSON, performance, { options, durationMs: 20_000 });
   return chooseTipAction(LESSON, result, chooseTip(LESSON, result), {
     isPro: false,
+    isCalibrated: false,
     isNextLessonUnlocked: true,
     ...access,
   });
@@ -25,9 +27,11 @@ test("a displaced bar is looped more slowly, with every drum", () => {
 });
 
 test("a missed drum is drilled alone, in the bar where it missed most", () => {
-  expect(chooseAction({ omittedVoices: ["kick"] }).options).toMatchObject({
-    loop: { firstBar: 2, lastBar: 2 },
-    practisedVoices: ["kick"],
+  expect(chooseAction({ omittedVoices: ["kick"] })).toMatchObject({
+    options: {
+      loop: { firstBar: 2, lastBar: 2 },
+      practisedVoices: ["kick"],
+    },
   });
 });
 

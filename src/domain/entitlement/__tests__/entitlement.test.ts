@@ -1,11 +1,11 @@
-import { getSubscription } from "../entitlement";
+import { type EntitlementCheck, type EntitlementChecks, getSubscription } from "../entitlement";
 import { canAddComposition, getPlayableProfile } from "../freeTier";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const PRO = { pro: true, source: "apple", checkedAtMs: 0 };
+const PRO: EntitlementCheck = { pro: true, source: "apple", checkedAtMs: 0 };
 const NO_PURCHASE = { pro: false, checkedAtMs: 0 };
 
-function getStatus(checks, nowMs = 0) {
+function getStatus(checks: Partial<EntitlementChecks>, nowMs = 0) {
   return getSubscription({ device: null, account: null, ...checks }, nowMs).status;
 }
 

@@ -1,14 +1,21 @@
-import { prepareHits } from "../kitInput";
+import type { DrumVoice } from "@/domain/lesson/voices";
 
-function createHit(voice, timeMs, velocity = 100, source = "midi") {
+import { prepareHits, type TimedHit } from "../kitInput";
+
+function createHit(
+  voice: DrumVoice,
+  timeMs: number,
+  velocity = 100,
+  source: TimedHit["source"] = "midi",
+): TimedHit {
   return { voice, timeMs, velocity, source, arrivalIndex: 0 };
 }
 
-function listPreparedVoices(hits, writtenVoices = ["snare"]) {
+function listPreparedVoices(hits: TimedHit[], writtenVoices: DrumVoice[] = ["snare"]) {
   return prepareHits(hits, writtenVoices).map((hit) => hit.voice);
 }
 
-function hasCandidate(...hits) {
+function hasCandidate(...hits: TimedHit[]) {
   return prepareHits(hits, ["snare"]).some((hit) => hit.isFalseTriggerCandidate);
 }
 

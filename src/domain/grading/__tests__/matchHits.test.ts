@@ -1,10 +1,15 @@
-import { matchHits } from "../matchHits";
+import type { PreparedHit } from "../kitInput";
+import { matchHits, type MatchRules, type TimedNote } from "../matchHits";
+
+type TestNote = Partial<TimedNote>;
+type TestHit = Partial<PreparedHit>;
 
 /** Returns each note's offset and the index of its hit, or null for an unmatched note. */
-function listMatches(notes, hits, rules = {}) {
-  const timedNotes = notes.map((note) => ({ voice: "snare", ...note }));
-  const preparedHits = hits.map((hit, arrivalIndex) => ({
+function listMatches(notes: TestNote[], hits: TestHit[], rules: Partial<MatchRules> = {}) {
+  const timedNotes = notes.map((note): TimedNote => ({ voice: "snare", timeMs: 0, ...note }));
+  const preparedHits = hits.map((hit, arrivalIndex): PreparedHit => ({
     voice: "snare",
+    timeMs: 0,
     velocity: 100,
     source: "midi",
     isFalseTriggerCandidate: false,
@@ -22,15 +27,15 @@ function listMatches(notes, hits, rules = {}) {
   });
 }
 
-function isMatched(note, hit, rules?) {
-  return listMatches([{ timeMs: 0, ...note }], [{ timeMs: 0, ...hit }], rules)[0] !== null;
+function isMatched(note: TestNote, hit: TestHit, rules?: Partial<MatchRules>) {
+  return listMatches([note], [hit], rules)[0] !== null;
 }
 
 describe.each([
   ["easy", 150],
   ["standard", 100],
   ["expert", 60],
-])("the %s window", (profile, limitMs) => {
+] as const)("the %s window", (profile, limitMs) => {
   test(`includes ${limitMs} ms on both sides`, () => {
     expect(isMatched({}, { timeMs: -limitMs }, { profile })).toBe(true);
     expect(isMatched({}, { timeMs: limitMs }, { profile })).toBe(true);
@@ -67,23 +72,23 @@ test("an added hit does not shift the later matches", () => {
 });
 
 test("simultaneous notes are matched independently", () => {
-  const notes = [
+  const notes: TestNote[] = [
     { voice: "kick", timeMs: 0 },
     { voice: "crash", timeMs: 0 },
   ];
-  const hits = [
+  const hits: TestHit[] = [
     { voice: "crash", timeMs: -8 },
     { voice: "kick", timeMs: 6 },
   ];
 
-  expect(listMatches(notes, hits).map((match) => match.offsetMs)).toEqual([6, -8]);
+  expect(listMatches(notes, hits).map((match) => match?.offsetMs)).toEqual([6, -8]);
 });
 
 describe("voices", () => {
   test.each([
     ["tom1", "floorTom"],
     ["hhOpen", "hhClosed"],
-  ])("a %s note accepts a %s hit on Easy only", (noteVoice, hitVoice) => {
+  ] as const)("a %s note accepts a %s hit on Easy only", (noteVoice, hitVoice) => {
     expect(isMatched({ voice: noteVoice }, { voice: hitVoice }, { profile: "easy" })).toBe(true);
     expect(isMatched({ voice: noteVoice }, { voice: hitVoice })).toBe(false);
   });
@@ -91,11 +96,11 @@ describe("voices", () => {
   test.each([
     ["snare", "kick"],
     ["hhClosed", "hhPedal"],
-  ])("a %s note does not accept a %s hit on Easy", (noteVoice, hitVoice) => {
+  ] as const)("a %s note does not accept a %s hit on Easy", (noteVoice, hitVoice) => {
     expect(isMatched({ voice: noteVoice }, { voice: hitVoice }, { profile: "easy" })).toBe(false);
   });
 
-  const rules = { substitutes: { rideBell: ["ride"] } };
+  const rules: Partial<MatchRules> = { substitutes: { rideBell: ["ride"] } };
 
   test("a voice that the kit lacks accepts its substitute", () => {
     expect(isMatched({ voice: "rideBell" }, { voice: "ride" }, rules)).toBe(true);
@@ -111,7 +116,7 @@ describe("voices", () => {
 });
 
 describe("the order of pairs", () => {
-  const easy = { profile: "easy" };
+  const easy: Partial<MatchRules> = { profile: "easy" };
 
   test("a false-trigger candidate loses to a more distant hit", () => {
     const hits = [{ timeMs: -60 }, { timeMs: 0, isFalseTriggerCandidate: true }];
@@ -132,7 +137,7 @@ describe("the order of pairs", () => {
   });
 
   test("the exact voice comes before another of its group", () => {
-    const notes = [
+    const notes: TestNote[] = [
       { voice: "tom1", timeMs: 0 },
       { voice: "tom2", timeMs: 0 },
     ];
@@ -144,7 +149,7 @@ describe("the order of pairs", () => {
   });
 
   test("tied notes are taken in voice order", () => {
-    const notes = [
+    const notes: TestNote[] = [
       { voice: "tom2", timeMs: 0 },
       { voice: "tom1", timeMs: 0 },
     ];
@@ -156,12 +161,12 @@ describe("the order of pairs", () => {
   });
 
   test("tied hits are taken in voice order", () => {
-    const hits = [
+    const hits: TestHit[] = [
       { voice: "floorTom", timeMs: 0 },
       { voice: "tom2", timeMs: 0 },
     ];
 
-    expect(listMatches([{ voice: "tom1", timeMs: 0 }], hits, easy)[0].hitIndex).toBe(1);
+    expect(listMatches([{ voice: "tom1", timeMs: 0 }], hits, easy)[0]?.hitIndex).toBe(1);
   });
 
   test("identical hits are taken in arrival order", () => {
@@ -170,6 +175,6 @@ describe("the order of pairs", () => {
       { timeMs: 0, arrivalIndex: 6 },
     ];
 
-    expect(listMatches([{ timeMs: 0 }], hits)[0].hitIndex).toBe(1);
+    expect(listMatches([{ timeMs: 0 }], hits)[0]?.hitIndex).toBe(1);
   });
 });

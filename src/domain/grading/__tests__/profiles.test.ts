@@ -4,7 +4,7 @@ test.each([
   ["easy", 50],
   ["standard", 30],
   ["expert", 18],
-])("%s grades up to %d ms on either side as perfect", (profile, limitMs) => {
+] as const)("%s grades up to %d ms on either side as perfect", (profile, limitMs) => {
   const offsetsMs = [-limitMs - 0.001, -limitMs, limitMs, limitMs + 0.001];
 
   const grades = offsetsMs.map((offsetMs) => gradeOffset(offsetMs, profile));

@@ -1,11 +1,14 @@
+import type { DrumVoice } from "@/domain/lesson/voices";
 import { createSimulatedClock } from "@test/simulatedClock";
 
-import { createHandsFreeDetector } from "../handsFree";
+import { createHandsFreeDetector, type HandsFreeGesture } from "../handsFree";
 
-/** Each hit is `[voice, timeMs, velocity?]`. The detector is created at time 0. */
-function detectGestures(...hits) {
+type TestHit = [voice: DrumVoice, timeMs: number, velocity?: number];
+
+/** The detector is created at time 0. */
+function detectGestures(...hits: TestHit[]) {
   const clock = createSimulatedClock();
-  const gestures = [];
+  const gestures: HandsFreeGesture[] = [];
   const detector = createHandsFreeDetector(clock, (gesture) => gestures.push(gesture));
   for (const [voice, timestampMs, velocity = 100] of hits) {
     clock.advanceTo(timestampMs);
@@ -27,7 +30,7 @@ test("a gesture is detected despite crosstalk", () => {
   expect(detectGestures(["crash", 2000], ["tom1", 2004, 12], ["crash", 2300])).toEqual(["crash"]);
 });
 
-test.each([
+test.each<[string, TestHit[]]>([
   ["one hit", [["crash", 2000]]],
   [
     "hits more than 600 ms apart",

@@ -1,9 +1,12 @@
+import type { GradedNote } from "@/domain/grading/types";
 import { parsePattern } from "@test/patterns";
 import { listSnareHits, startSimulatedRun } from "@test/simulatedRun";
 
+import type { Run } from "../types";
+
 const TWO_BARS = parsePattern("snare | x x x x | x x x x |");
 
-function listShownNotes(run, bar, field = "grade") {
+function listShownNotes(run: Run, bar: number, field: keyof GradedNote = "grade") {
   return run
     .getBarGrades(bar)
     .getSnapshot()
@@ -50,7 +53,7 @@ test("a note that shows as missed can still be matched", () => {
 test("a hit notifies only its own bar and the readouts", () => {
   const { run, playHits } = startSimulatedRun(TWO_BARS);
   playHits(listSnareHits(0, 480));
-  const notified = [];
+  const notified: string[] = [];
   const { position, anchor, readouts } = run;
   const observables = {
     position,

@@ -1,5 +1,13 @@
 import { parsePattern } from "@test/patterns";
-import { listSnareHits, playPattern, startSimulatedRun } from "@test/simulatedRun";
+import {
+  listSnareHits,
+  playPattern,
+  type SimulatedHit,
+  type SimulatedRunSetup,
+  startSimulatedRun,
+} from "@test/simulatedRun";
+
+import type { RunOptions } from "../types";
 
 const QUARTERS = parsePattern("snare | x x x x |");
 const LOOP = { firstBar: 1, lastBar: 1 };
@@ -35,7 +43,10 @@ test("a late hit matches the last note of the previous repetition", () => {
 });
 
 test("a hit whose grade is final still marks its bounce in the next repetition", () => {
-  const hits = [...listSnareHits(1900, 2880), { voice: "snare", timeMs: 1960, velocity: 40 }];
+  const hits: SimulatedHit[] = [
+    ...listSnareHits(1900, 2880),
+    { voice: "snare", timeMs: 1960, velocity: 40 },
+  ];
 
   const result = playPattern(parsePattern("snare | . . x . |"), { options: { loop: LOOP }, hits });
 
@@ -54,7 +65,7 @@ test("a loop pauses itself after two repetitions without a hit", () => {
 });
 
 describe("a loop that paused itself", () => {
-  function playUntilIdle(timesMs, options = { loop: LOOP }) {
+  function playUntilIdle(timesMs: number[], options: Partial<RunOptions> = { loop: LOOP }) {
     const simulation = startSimulatedRun(QUARTERS, { options });
     simulation.playHits(listSnareHits(...timesMs));
     simulation.clock.advanceBy(30_000);
@@ -129,10 +140,13 @@ test("a loop over a bar of rests has no score", () => {
 });
 
 describe("Speed Builder", () => {
-  const setup = { options: { isSpeedBuilderOn: true, tempoPct: 60 }, sound: { countInBars: 2 } };
+  const setup: SimulatedRunSetup = {
+    options: { isSpeedBuilderOn: true, tempoPct: 60 },
+    sound: { countInBars: 2 },
+  };
   const BEAT_MS = 800;
 
-  function playRepetitions(repetitionCount) {
+  function playRepetitions(repetitionCount: number) {
     const simulation = startSimulatedRun(QUARTERS, setup);
     const timesMs = Array.from({ length: 4 * repetitionCount }, (_, index) => index * BEAT_MS);
     simulation.playHits(listSnareHits(...timesMs));
@@ -162,7 +176,7 @@ describe("Speed Builder", () => {
 
   test("restarts the loop after a one-bar count-in", () => {
     const { run, advanceTo } = playRepetitions(2);
-    const beats = [];
+    const beats: (number | null)[] = [];
     run.position.subscribe(() => beats.push(run.position.getSnapshot().countInBeat));
 
     advanceTo(-1);

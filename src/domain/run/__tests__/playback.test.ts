@@ -18,7 +18,7 @@ function startSimulatedPlayback(options = {}) {
     playback,
     clock,
     onEnd,
-    advanceTo: (timeMs) => clock.advanceTo(playback.startTimeMs + timeMs),
+    advanceTo: (timeMs: number) => clock.advanceTo(playback.startTimeMs + timeMs),
     listSounds: () =>
       audio
         .getSounds()

@@ -5,14 +5,17 @@ import { matchHits } from "@/domain/grading/matchHits";
 import { PROFILES } from "@/domain/grading/profiles";
 import { countExpectedNotes } from "@/domain/grading/score";
 import { getTickDurationMs, METERS, TIME_SIGNATURES } from "@/domain/lesson/meter";
-import { listVoices } from "@/domain/lesson/voices";
+import type { Pattern } from "@/domain/lesson/types";
+import { type DrumVoice, listVoices } from "@/domain/lesson/voices";
 import { listExactHits, playPattern, startSimulatedRun } from "@test/simulatedRun";
 
+import type { RunResult } from "../result";
+
 const PARAMETERS = { seed: 1, numRuns: 100 };
-const VOICES = ["kick", "snare", "hhClosed", "hhOpen"];
+const VOICES: DrumVoice[] = ["kick", "snare", "hhClosed", "hhOpen"];
 const SIXTEENTH_TICKS = 120;
 
-function getDurationMs({ timeSig, bpm, bars }) {
+function getDurationMs({ timeSig, bpm, bars }: Pattern) {
   return bars * METERS[timeSig].ticksPerBar * getTickDurationMs(timeSig, bpm);
 }
 
@@ -36,11 +39,11 @@ const patternArbitrary = fc
         size: "max",
         selector: (item) => JSON.stringify(item),
       })
-      .map((notes) => ({ ...pattern, notes }));
+      .map((notes) => ({ ...pattern, notes: notes.map((item) => ({ ...item, accent: false })) }));
   });
 
 /** Dense random hits between the first beat and the last barline of `repetitionCount` repetitions. */
-function createHitsArbitrary(pattern, repetitionCount) {
+function createHitsArbitrary(pattern: Pattern, repetitionCount: number) {
   const hit = fc.record({
     voice: fc.constantFrom(...VOICES),
     velocity: fc.integer({ min: 1, max: 127 }),
@@ -49,7 +52,7 @@ function createHitsArbitrary(pattern, repetitionCount) {
   });
   // One hit in the middle of each repetition keeps a loop from pausing itself.
   const crashes = Array.from({ length: repetitionCount }, (_, index) => ({
-    voice: "crash",
+    voice: "crash" as const,
     velocity: 100,
     timeMs: Math.round((index + 0.5) * getDurationMs(pattern)),
   }));
@@ -87,7 +90,7 @@ const loopArbitrary = patternArbitrary.chain((pattern) =>
   }),
 );
 
-function getScore({ playedBars, repetitions, counts, accuracy, perDrum, durationSec }) {
+function getScore({ playedBars, repetitions, counts, accuracy, perDrum, durationSec }: RunResult) {
   const bars = playedBars.map(({ notes, extras, falseTriggerCount }) => ({
     notes,
     extraCount: extras.length,
@@ -148,7 +151,7 @@ test("the live grades equal those of one match over the whole run", async () => 
   const property = fc.property(singleRunArbitrary, ({ pattern, options, hits }) => {
     const notes = listExactHits(pattern);
     const timedHits = hits
-      .map((hit, arrivalIndex) => ({ ...hit, source: "midi", arrivalIndex }))
+      .map((hit, arrivalIndex) => ({ ...hit, source: "midi" as const, arrivalIndex }))
       .sort((first, second) => first.timeMs - second.timeMs);
     const preparedHits = prepareHits(timedHits, listVoices(pattern.notes));
     const { matchesByNote } = matchHits(notes, preparedHits, { ...options, substitutes: {} });

@@ -1,14 +1,10 @@
-import { parsePattern } from "@test/patterns";
+import { parseLesson } from "@test/patterns";
 import { listSnareHits, playPattern } from "@test/simulatedRun";
 import { setSystemDate } from "@test/systemDate";
 
 import { createRunRecord } from "../result";
 
-const LESSON = {
-  ...parsePattern("snare | x x x x | x x x x | x . . . |"),
-  id: "test-01",
-  title: "Quarters",
-};
+const LESSON = parseLesson("snare | x x x x | x x x x | x . . . |");
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -17,14 +13,14 @@ test("a session has the local date on which its run started", () => {
   const result = playPattern(LESSON);
   setSystemDate("2027-03-15T00:00:05");
 
-  expect(createRunRecord(LESSON, result).session.localDate).toBe("2027-03-14");
+  expect(createRunRecord(LESSON, result)?.session.localDate).toBe("2027-03-14");
 });
 
 test("a loop's session lists its bars and its played tempo", () => {
   const options = { loop: { firstBar: 2, lastBar: 3 }, tempoPct: 70 };
   const result = playPattern(LESSON, { options, hits: listSnareHits(0) });
 
-  expect(createRunRecord(LESSON, result).session).toMatchObject({
+  expect(createRunRecord(LESSON, result)?.session).toMatchObject({
     loopBars: [2, 3],
     tempoPct: 70,
     bpm: 88,

@@ -1,12 +1,25 @@
 import { parsePattern } from "@test/patterns";
-import { listExactHits, listSnareHits, NO_LATENCY, startSimulatedRun } from "@test/simulatedRun";
+import {
+  listExactHits,
+  listSnareHits,
+  NO_LATENCY,
+  type SimulatedRunSetup,
+  startSimulatedRun,
+} from "@test/simulatedRun";
 
 import { getPlayheadTick } from "../anchor";
+import type { Run, RunOptions } from "../types";
 
 const TWO_BARS = parsePattern("snare | x x x x | x x x x |");
 
+function getAnchor(run: Run) {
+  const anchor = run.anchor.getSnapshot();
+  if (!anchor) throw new Error("The run has no anchor");
+  return anchor;
+}
+
 /** Plays bar 1 perfectly and two late notes of bar 2, then pauses. */
-function pauseInSecondBar(setup?) {
+function pauseInSecondBar(setup?: SimulatedRunSetup) {
   const simulation = startSimulatedRun(TWO_BARS, setup);
   simulation.playHits(listSnareHits(0, 480, 960, 1440, 1980, 2460));
   simulation.run.pause("disconnection");
@@ -28,7 +41,7 @@ test("a two-bar count-in counts each bar from 1", () => {
   const { run, advanceTo } = startSimulatedRun(parsePattern("snare | x x x |", "3/4"), {
     sound: { countInBars: 2 },
   });
-  const beats = [];
+  const beats: (number | null)[] = [];
   run.position.subscribe(() => beats.push(run.position.getSnapshot().countInBeat));
 
   advanceTo(0);
@@ -60,18 +73,18 @@ describe("the cursor", () => {
       latency: { calibrationMs: 200 },
     });
     advanceTo(480);
-    const secondBeatTimeMs = getOriginMs() + getSounds().at(-1).timeMs;
+    const secondBeatTimeMs = getOriginMs() + (getSounds().at(-1)?.timeMs ?? NaN);
 
-    expect(getPlayheadTick(run.anchor.getSnapshot(), secondBeatTimeMs + 200)).toBe(480);
+    expect(getPlayheadTick(getAnchor(run), secondBeatTimeMs + 200)).toBe(480);
   });
 
   test("follows a change of latency without a restart", () => {
     const { run, events } = startSimulatedRun(TWO_BARS);
-    const { startTimeMs } = run.anchor.getSnapshot();
+    const { startTimeMs } = getAnchor(run);
 
     run.setInput({ latency: { ...NO_LATENCY, calibrationMs: 150 }, substitutes: {} });
 
-    expect(run.anchor.getSnapshot().startTimeMs).toBe(startTimeMs + 150);
+    expect(getAnchor(run).startTimeMs).toBe(startTimeMs + 150);
     expect(events).toEqual([]);
   });
 
@@ -81,7 +94,7 @@ describe("the cursor", () => {
     });
 
     const ticks = [-500, 100, 2020].map((timeMs) =>
-      getPlayheadTick(run.anchor.getSnapshot(), getOriginMs() + timeMs),
+      getPlayheadTick(getAnchor(run), getOriginMs() + timeMs),
     );
 
     expect(ticks).toEqual([1920, 2020, 2020]);
@@ -112,7 +125,7 @@ describe("a pause", () => {
     run.pause("user");
     advanceTo(5000);
 
-    expect(getSounds().at(-1).timeMs).toBe(0);
+    expect(getSounds().at(-1)?.timeMs).toBe(0);
   });
 
   test("ignores hits", () => {
@@ -145,7 +158,7 @@ describe("a resume", () => {
       pauseReason: null,
       bar: 2,
     });
-    expect(run.anchor.getSnapshot().startTick).toBe(1920);
+    expect(getAnchor(run).startTick).toBe(1920);
   });
 
   test("clears the interrupted bar's grades and keeps the others", () => {
@@ -227,9 +240,9 @@ describe("a stop", () => {
 });
 
 describe("a change of options", () => {
-  const options = { profile: "standard", tempoPct: 100 };
+  const options: RunOptions = { profile: "standard", tempoPct: 100 };
 
-  test.each([
+  test.each<Partial<RunOptions>>([
     { tempoPct: 80 },
     { profile: "easy" },
     { loop: { firstBar: 1, lastBar: 1 } },

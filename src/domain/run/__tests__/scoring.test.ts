@@ -1,5 +1,15 @@
+import type { Pattern } from "@/domain/lesson/types";
 import { parsePattern } from "@test/patterns";
-import { listExactHits, listSnareHits, playPattern } from "@test/simulatedRun";
+import {
+  listExactHits,
+  listSnareHits,
+  type PatternSetup,
+  playPattern,
+  type SimulatedHit,
+} from "@test/simulatedRun";
+
+import type { Latency } from "../latency";
+import type { RunOptions } from "../types";
 
 const QUARTERS = parsePattern("snare | x x x x |");
 const TEN_NOTES = parsePattern("snare | x x x x | xx xx x x |");
@@ -38,7 +48,10 @@ test("a late hit after the last barline still matches the last note", () => {
 });
 
 test("an unmatched false trigger is counted apart from extra hits", () => {
-  const hits = [...listExactHits(QUARTERS), { voice: "snare", timeMs: 530, velocity: 30 }];
+  const hits: SimulatedHit[] = [
+    ...listExactHits(QUARTERS),
+    { voice: "snare", timeMs: 530, velocity: 30 },
+  ];
 
   expect(playPattern(QUARTERS, { hits })).toMatchObject({ accuracy: 100, falseTriggerCount: 1 });
 });
@@ -47,7 +60,7 @@ test("a false-trigger candidate can match a note", () => {
   const pattern = parsePattern(`
     ride | x . . . |
     kick | x . . . |`);
-  const hits = [
+  const hits: SimulatedHit[] = [
     { voice: "kick", timeMs: 0 },
     { voice: "ride", timeMs: 9, velocity: 18 },
   ];
@@ -73,7 +86,7 @@ test("a reduced tempo stretches the notes but not the windows", () => {
 });
 
 describe("latency", () => {
-  function playDelayedHits(latency) {
+  function playDelayedHits(latency: Partial<Latency>) {
     const hits = listSnareHits(600, 1080, 1560, 2040);
     return playPattern(QUARTERS, { latency, hits }).perDrum[0];
   }
@@ -98,7 +111,7 @@ describe("latency", () => {
 });
 
 describe("practised drums", () => {
-  const options = { practisedVoices: ["kick"] };
+  const options: Partial<RunOptions> = { practisedVoices: ["kick"] };
 
   test("only their notes are graded", () => {
     expect(playPattern(GROOVE, { options, hits: [] }).counts.missed).toBe(2);
@@ -109,7 +122,7 @@ describe("practised drums", () => {
   });
 
   test("a hit on a drum outside the lesson is still extra", () => {
-    const hits = [{ voice: "tom1", timeMs: 240 }];
+    const hits: SimulatedHit[] = [{ voice: "tom1", timeMs: 240 }];
 
     expect(playPattern(GROOVE, { options, hits }).counts.extra).toBe(1);
   });
@@ -128,7 +141,7 @@ describe("passing", () => {
     expect(result).toMatchObject({ failureReason: "lowAccuracy", qualifyingAccuracy: 60 });
   });
 
-  test.each([
+  test.each<[string, Pattern, PatternSetup]>([
     ["reducedTempo", GROOVE, { options: { tempoPct: 95 } }],
     ["partialVoices", GROOVE, { options: { practisedVoices: ["snare"] } }],
     [

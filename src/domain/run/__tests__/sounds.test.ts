@@ -1,14 +1,17 @@
+import type { Pattern } from "@/domain/lesson/types";
 import { DEFAULT_SETTINGS } from "@/domain/settings/settings";
 import { createSeededRandom } from "@dev/seededRandom";
 import { parsePattern } from "@test/patterns";
 import { startSimulatedRun } from "@test/simulatedRun";
+
+import type { ScheduledSound } from "../ports";
 
 const GROOVE = parsePattern(`
   crash | X . . . |
   snare | . x g . |
   kick  | x . . . |`);
 
-function listSounds(pattern, sound = {}, options = {}) {
+function listSounds(pattern: Pattern, sound = {}, options = {}) {
   const { advanceToEnd, getSounds } = startSimulatedRun(pattern, {
     sound: { countInBars: 0, clickVolume: 1, guideVolume: 1, ...sound },
     options,
@@ -17,7 +20,7 @@ function listSounds(pattern, sound = {}, options = {}) {
   return getSounds();
 }
 
-function listTimesMs(sounds) {
+function listTimesMs(sounds: ScheduledSound[]) {
   return sounds.map((sound) => sound.timeMs);
 }
 
@@ -74,7 +77,7 @@ describe("the metronome", () => {
     run.setSound({ ...DEFAULT_SETTINGS, isMetronomeOn: false });
     advanceToEnd();
 
-    expect(getSounds().at(-1).timeMs).toBe(480);
+    expect(getSounds().at(-1)?.timeMs).toBe(480);
     expect(getResult().id).toBe("attempt-1");
   });
 });

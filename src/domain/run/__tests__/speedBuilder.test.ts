@@ -2,7 +2,7 @@ import { advanceSpeedBuilder, clampStartTempo } from "../speedBuilder";
 
 const START_TEMPO_PCT = 60;
 
-function getTempoAfter(accuracies, tempoPct = 70) {
+function getTempoAfter(accuracies: number[], tempoPct = 70) {
   return accuracies.reduce(
     (state, accuracy) => advanceSpeedBuilder(state, accuracy, START_TEMPO_PCT),
     {

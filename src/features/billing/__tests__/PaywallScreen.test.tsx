@@ -1,3 +1,4 @@
+import type { StoreBehavior } from "@dev/billing/fakeBilling";
 import { pressButton } from "@test/pressButton";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -7,7 +8,7 @@ import { selectIsPro } from "@/store/entitlementSlice";
 const BUY_YEARLY = "Buy yearly · $59.99";
 
 /** `behavior` applies once the plans have loaded. */
-async function openPaywall(behavior = "succeed") {
+async function openPaywall(behavior: StoreBehavior = "succeed") {
   const app = await renderApp();
   await app.openScreen("Paywall");
   app.services.billing.setBehavior(behavior);
@@ -60,14 +61,17 @@ test.each([
   ["cancel", "Purchase cancelled"],
   ["pending", "Waiting for your payment"],
   ["fail", "The purchase didn’t go through"],
-])("a purchase with the outcome %s grants nothing and says so", async (behavior, expectedTitle) => {
-  const { store } = await openPaywall(behavior);
+] as const)(
+  "a purchase with the outcome %s grants nothing and says so",
+  async (behavior, expectedTitle) => {
+    const { store } = await openPaywall(behavior);
 
-  await pressButton(BUY_YEARLY);
+    await pressButton(BUY_YEARLY);
 
-  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  expect(selectIsPro(store.getState())).toBe(false);
-});
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    expect(selectIsPro(store.getState())).toBe(false);
+  },
+);
 
 test("a failed purchase can be retried", async () => {
   const { services } = await openPaywall("fail");

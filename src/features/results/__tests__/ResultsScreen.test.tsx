@@ -5,7 +5,7 @@ import { getRouteId } from "@/services/audioRoute/audioRoute";
 import { saveCalibration } from "@/store/kitSlice";
 import { listExactHits, playPattern } from "@test/simulatedRun";
 
-import { openResults, QUARTERS, RUSHED_BAR } from "./openResults";
+import { openResults, QUARTERS, type ResultsOptions, RUSHED_BAR } from "./openResults";
 
 const ROCK_BEAT = getLesson("pulse-05");
 
@@ -53,7 +53,7 @@ describe("the score", () => {
     expect(screen.getByText("Passed on Standard")).toBeOnTheScreen();
   });
 
-  test.each([
+  test.each<[RegExp, ResultsOptions]>([
     [/played at 60% tempo/, { setup: { options: { tempoPct: 60 } } }],
     [/score 70% or more/, { performance: { omittedRatio: 0.5 } }],
     [/stopped early/, { setup: { durationMs: 10_000 } }],
@@ -127,7 +127,7 @@ describe("Fix next", () => {
 
 describe("the actions", () => {
   test("Retry repeats the run's options", async () => {
-    const options = { profile: "easy", tempoPct: 85 };
+    const options = { profile: "easy", tempoPct: 85 } as const;
     const { getRouteParams } = await openResults({ setup: { options } });
 
     await fireEvent.press(getButton("Retry"));
@@ -147,7 +147,7 @@ describe("the actions", () => {
     [500, "Results"],
     [1500, "Player"],
   ])("a tap on Retry %i ms after a run on the pads ends on %s", async (delayMs, expectedRoute) => {
-    const hits = listExactHits(QUARTERS).map((hit) => ({ ...hit, source: "pad" }));
+    const hits = listExactHits(QUARTERS).map((hit) => ({ ...hit, source: "pad" as const }));
     const { getRouteName } = await openResults({ resultChanges: playPattern(QUARTERS, { hits }) });
     await act(async () => jest.advanceTimersByTime(delayMs));
 
@@ -161,9 +161,8 @@ describe("the actions", () => {
 
     await fireEvent.press(getButton("Loop worst bar"));
 
-    expect(getRouteParams().drill).toMatchObject({
-      loop: { firstBar: 6, lastBar: 6 },
-      tempoPct: 100,
+    expect(getRouteParams()).toMatchObject({
+      drill: { loop: { firstBar: 6, lastBar: 6 }, tempoPct: 100 },
     });
   });
 
@@ -172,7 +171,7 @@ describe("the actions", () => {
 
     await fireEvent.press(getButton("Next lesson"));
 
-    expect(getRouteParams().lesson.id).toBe("pulse-02");
+    expect(getRouteParams()).toMatchObject({ lesson: { id: "pulse-02" } });
   });
 
   test("Next lesson is disabled while that lesson is locked", async () => {
@@ -207,7 +206,7 @@ describe("the actions", () => {
   test.each([
     ["crash", "pulse-01"],
     ["ride", "pulse-02"],
-  ])("two %s hits open %s in the Player", async (voice, lessonId) => {
+  ] as const)("two %s hits open %s in the Player", async (voice, lessonId) => {
     const { services, getRouteName, getRouteParams } = await openResults();
     await act(() => services.scriptedKit.connect());
 
@@ -219,7 +218,8 @@ describe("the actions", () => {
       services.clock.advanceBy(1000);
     });
 
-    expect([getRouteName(), getRouteParams().lesson.id]).toEqual(["Player", lessonId]);
+    expect(getRouteName()).toBe("Player");
+    expect(getRouteParams()).toMatchObject({ lesson: { id: lessonId } });
   });
 });
 

@@ -13,7 +13,7 @@ import { playPerformance } from "@test/simulatedRun";
 export const QUARTERS = getLesson("pulse-01");
 export const RUSHED_BAR = { offsetMsByBar: { 6: -50 } };
 
-type ResultsOptions = {
+export type ResultsOptions = {
   lesson?: Lesson;
   performance?: Performance;
   setup?: Parameters<typeof playPerformance>[2];

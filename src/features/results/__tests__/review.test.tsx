@@ -30,8 +30,8 @@ test("Hear my take plays the recorded timing against the click", async () => {
   await act(async () => services.clock.advanceBy(3200));
 
   const [click, hit] = services.audio.scheduledSounds.slice(-2);
-  expect([click.sample, hit.sample]).toEqual(["woodblockHigh", "snare"]);
-  expect(hit.timeMs - click.timeMs).toBeCloseTo(25);
+  expect([click?.sample, hit?.sample]).toEqual(["woodblockHigh", "snare"]);
+  expect(hit && click && hit.timeMs - click.timeMs).toBeCloseTo(25);
 });
 
 test("the staff follows the take", async () => {

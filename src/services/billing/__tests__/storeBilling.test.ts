@@ -1,26 +1,33 @@
-import { fetch as fetchNetworkState } from "@react-native-community/netinfo";
+import { fetch as fetchNetworkState, type NetInfoState } from "@react-native-community/netinfo";
 import { Linking, Platform } from "react-native";
+
+import type { StoreBillingModule } from "@modules/store-billing/src";
 
 import { createStoreBilling } from "../storeBilling";
 
 const YEARLY_ID = "stickwise_pro_yearly";
 const NATIVE_PURCHASE = { id: "1", productId: YEARLY_ID, token: "signed", expiresAtMs: 1000 };
 
+/** The native module has only `methods`, so a call to any other fails the test. */
+function createBilling(methods: Partial<StoreBillingModule>) {
+  return createStoreBilling(methods as StoreBillingModule);
+}
+
 test("getPlans omits a product that the store does not offer", async () => {
   const product = { id: YEARLY_ID, displayPrice: "£49.99", price: 49.99, currencyCode: "GBP" };
-  const billing = createStoreBilling({ getProducts: async () => [product] });
+  const billing = createBilling({ getProducts: async () => [product] });
 
   expect(await billing.getPlans()).toEqual([{ ...product, period: "year" }]);
 });
 
 test("a purchase carries the proof of this platform's store", async () => {
-  const billing = createStoreBilling({
+  const billing = createBilling({
     purchaseProduct: async () => ({ status: "purchased", purchase: NATIVE_PURCHASE }),
   });
 
-  const { purchase } = await billing.purchase(YEARLY_ID, null);
+  const outcome = await billing.purchase(YEARLY_ID, null);
 
-  expect(purchase).toEqual({
+  expect(outcome).toHaveProperty("purchase", {
     id: "1",
     productId: YEARLY_ID,
     proof: { store: Platform.select({ ios: "apple", android: "google" }), token: "signed" },
@@ -29,7 +36,7 @@ test("a purchase carries the proof of this platform's store", async () => {
 });
 
 test("getEntitlement ignores a purchase of an unknown product", async () => {
-  const billing = createStoreBilling({
+  const billing = createBilling({
     getPurchases: async () => [{ ...NATIVE_PURCHASE, productId: "other" }],
   });
 
@@ -37,20 +44,20 @@ test("getEntitlement ignores a purchase of an unknown product", async () => {
 });
 
 test("getEntitlement rejects offline instead of answering from the store's cache", async () => {
-  fetchNetworkState.mockResolvedValueOnce({ isConnected: false });
-  const billing = createStoreBilling({ getPurchases: async () => [NATIVE_PURCHASE] });
+  jest.mocked(fetchNetworkState).mockResolvedValueOnce({ isConnected: false } as NetInfoState);
+  const billing = createBilling({ getPurchases: async () => [NATIVE_PURCHASE] });
 
   await expect(billing.getEntitlement()).rejects.toThrow("without a network");
 });
 
 test("restore is cancelled when the user closes the store's sign-in", async () => {
-  const billing = createStoreBilling({ syncPurchases: async () => false });
+  const billing = createBilling({ syncPurchases: async () => false });
 
   expect(await billing.restore()).toEqual({ status: "cancelled" });
 });
 
 test("management opens in the store that sold the subscription", async () => {
-  await createStoreBilling({}).openManagement("google");
+  await createBilling({}).openManagement("google");
 
   expect(Linking.openURL).toHaveBeenCalledWith(
     "https://play.google.com/store/account/subscriptions",

@@ -56,8 +56,10 @@ async function renderScore({ pattern = PATTERN, isTablet, loop }: Setup = {}) {
 }
 
 function getCursorX(): number {
-  const { transform } = getAnimatedStyle(screen.getByTestId("cursor"));
-  return (transform as [{ translateX: number }])[0].translateX;
+  // TypeScript resolves the declaration of Reanimated's web stub, which returns void.
+  const getStyle = getAnimatedStyle as (view: unknown) => unknown;
+  const style = getStyle(screen.getByTestId("cursor")) as { transform: [{ translateX: number }] };
+  return style.transform[0].translateX;
 }
 
 function listBarLabels(): string[] {
