@@ -73,7 +73,8 @@ export function layoutDrift(
     drawnKeys.add(key);
   }
 
-  for (const { bar, notes, extras } of playedBars) {
+  // `width` is 0 until the card is measured, and a long loop has tens of thousands of notes.
+  for (const { bar, notes, extras } of width > 0 ? playedBars : []) {
     for (const { tick, grade, offsetMs } of notes) addPoint(bar, tick, grade, offsetMs);
     for (const { tick } of extras) addPoint(bar, tick, "extra", null);
   }

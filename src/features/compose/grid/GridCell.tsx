@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { type AccessibilityActionEvent, View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
+import { type AccessibilityActionEvent, Pressable, View } from "react-native";
+import { Pressable as GesturePressable } from "react-native-gesture-handler";
 
 import { Text } from "@/components/ui";
 import type { GridRow } from "@/domain/composition/grid";
@@ -58,10 +58,13 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
     onAccessibilityAction: handleAccessibilityAction,
   };
 
+  // A `GesturePressable` attaches native handlers, which for every cell would slow the opening.
+  const CellPressable = voicePickerProps ? GesturePressable : Pressable;
+
   return (
-    <Pressable
+    <CellPressable
       role="button"
-      // This Pressable passes its props straight to a native view, which ignores `aria-label`.
+      // `GesturePressable` passes its props straight to a native view, which ignores `aria-label`.
       accessibilityLabel={`${VOICE_LABELS[row[0]]}, ${stepLabel}: ${describeState(props)}`}
       onPress={() => actions.cycleCell(position)}
       style={({ pressed }) => [styles.touchTarget, { left, width }, pressed && styles.pressed]}
@@ -99,7 +102,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps) {
           </Text>
         )}
       </View>
-    </Pressable>
+    </CellPressable>
   );
 });
 

@@ -10,6 +10,8 @@ import { formatCount } from "@/domain/text/formatCount";
 import { type ColorName, createStylesHook, radii, sizes, spacing, useTheme } from "@/theme";
 
 const TRACK_HEIGHT = 56;
+/** The default of 21 mounts over 60 columns of a long loop while Results opens. */
+const MOUNTED_VIEWPORT_COUNT = 5;
 
 function getAccuracyColor(accuracy: number): ColorName {
   if (accuracy >= GOOD_REPETITION_ACCURACY) return "perfect";
@@ -72,6 +74,7 @@ export function RepetitionsCard({
         style={styles.list}
         contentContainerStyle={styles.listContent}
         data={repetitions}
+        windowSize={MOUNTED_VIEWPORT_COUNT}
         keyExtractor={({ repetitionNumber }) => String(repetitionNumber)}
         renderItem={({ item }) => renderRepetition(item)}
       />

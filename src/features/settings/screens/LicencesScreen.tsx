@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { Header, ListItem, ListSection, Screen, Sheet, Text } from "@/components/ui";
 import type { ScreenProps } from "@/routes";
@@ -6,8 +6,12 @@ import type { ScreenProps } from "@/routes";
 import type { LicenceNotice } from "../licenceNotice";
 import { LICENCE_SECTIONS } from "../licences.generated";
 
+/** Fills the tallest window. The other rows of a section follow in a transition. */
+const INITIAL_ROW_COUNT = 16;
+
 export function LicencesScreen({ navigation }: ScreenProps<"Licences">) {
   const [openNotice, setOpenNotice] = useState<LicenceNotice | null>(null);
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   return (
     <Screen width="reading" header={<Header title="Licences" onBack={navigation.goBack} />}>
       <Text color="muted">
@@ -16,7 +20,7 @@ export function LicencesScreen({ navigation }: ScreenProps<"Licences">) {
       </Text>
       {LICENCE_SECTIONS.map(({ title, notices }) => (
         <ListSection key={title} title={title}>
-          {notices.map((notice) => (
+          {notices.slice(0, rowCount).map((notice) => (
             <ListItem
               key={notice.name}
               title={notice.name}
