@@ -22,6 +22,11 @@ const NOTICES: Partial<Record<CheckoutStatus, ComponentProps<typeof Notice>>> = 
     title: "The purchase didn’t go through",
     message: "Check your connection and payment method, then try again.",
   },
+  timedOut: {
+    tone: "danger",
+    title: "The store isn’t answering",
+    message: "If you’ve paid, Pro unlocks as soon as it does. Otherwise, try again.",
+  },
   restoreFailed: {
     tone: "danger",
     title: "We couldn’t restore your purchase",
