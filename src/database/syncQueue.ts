@@ -23,7 +23,11 @@ export type QueueEntry<Kind extends RecordKind = RecordKind> = {
   record: QueuedRecords[Kind];
 };
 
-export type QueueCounts = { pendingCount: number; refusedCount: number };
+export type QueueCounts = {
+  pendingCount: number;
+  refusedCount: number;
+  refusedProfileFields: string[];
+};
 
 /** Counting stops here, so that a long queue does not slow start-up or saving. */
 export const MAX_QUEUE_COUNT = 100;
@@ -109,7 +113,13 @@ export async function countQueueEntries(sql: Sql, ownerId: string): Promise<Queu
     );
     return row?.count ?? 0;
   }
+  const refusedProfileEntries = await sql.query<{ field: string }>(
+    `SELECT record_id AS field FROM sync_queue
+     WHERE owner_id = ? AND kind = 'profile' AND error_code IS NOT NULL`,
+    [ownerId],
+  );
   return {
+    refusedProfileFields: refusedProfileEntries.map(({ field }) => field),
     pendingCount: await countEntries("error_code IS NULL"),
     refusedCount: await countEntries("error_code IS NOT NULL"),
   };

@@ -14,6 +14,7 @@ export type SyncState = QueueCounts & {
 const initialState: SyncState = {
   pendingCount: 0,
   refusedCount: 0,
+  refusedProfileFields: [],
   isOnline: true,
   isSyncing: false,
   lastOutcome: null,

@@ -48,7 +48,10 @@ export function getSyncStatus(state: SyncState): SyncStatus {
       icon: "alert-circle-outline",
       tone: "warning",
       title: `${formatChangeCount(refusedCount)} not synced`,
-      subtitle: "See why in My Grooves or Progress",
+      subtitle:
+        refusedCount > state.refusedProfileFields.length
+          ? "See why in My Grooves or Progress"
+          : "See why on this page",
       canRetry: true,
     };
   }

@@ -22,3 +22,17 @@ test.each([
     expect(screen.getByText("1 change waiting, safe on this device")).toBeOnTheScreen();
   },
 );
+
+test("a refused display name shows its error on the profile row", async () => {
+  const app = await renderApp();
+  await act(() => signInTestUser(app));
+  await app.openScreen("Settings");
+  await screen.findByText("All synced");
+  const data = { code: "invalid_request", message: "", field: "displayName" };
+  app.services.network.stubResponse({ path: "/v1/me", status: 400, data });
+
+  await act(() => app.store.dispatch(updateDisplayName("Night owl")));
+
+  await screen.findByText("1 change not synced");
+  expect(screen.getByRole("button", { name: /example\.com/ })).toHaveTextContent(/couldn’t accept/);
+});

@@ -5,6 +5,7 @@ import type { User } from "@/domain/account/types";
 import { createStylesHook, radii, sizes, spacing } from "@/theme";
 
 import { DisplayNameSheet } from "./DisplayNameSheet";
+import { ProfileFieldRefusal } from "./ProfileFieldRefusal";
 
 export function ProfileItem({ user }: { user: User }) {
   const styles = useStyles();
@@ -30,6 +31,7 @@ export function ProfileItem({ user }: { user: User }) {
           <Text variant="bodySmall" color="muted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
+          <ProfileFieldRefusal field="displayName" />
         </Column>
         <Icon name="create-outline" color="muted" />
       </Touchable>

@@ -1,6 +1,7 @@
 import { getPlayableProfile } from "@/domain/entitlement/freeTier";
 import { GRADING_WINDOWS } from "@/domain/grading/profiles";
 import type { Profile } from "@/domain/grading/types";
+import { ProfileFieldRefusal } from "@/features/auth";
 import { ProfilePicker } from "@/features/billing";
 import { selectIsPro } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
@@ -18,6 +19,7 @@ export function DefaultProfileItem({ profile, onChange }: DefaultProfileItemProp
       subtitle={`Perfect is within ${GRADING_WINDOWS[playableProfile].perfectMs} ms`}
     >
       <ProfilePicker label="Default profile" value={playableProfile} onChange={onChange} />
+      <ProfileFieldRefusal field="defaultProfile" />
     </ControlItem>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { Column, IconButton, Row, Slider, Text } from "@/components/ui";
 import { MAX_LATENCY_OFFSET_MS } from "@/domain/settings/settings";
+import { ProfileFieldRefusal } from "@/features/auth";
 
 import { ControlItem } from "./ControlItem";
 
@@ -74,6 +75,7 @@ export function LatencyOffsetItem({ offsetMs, onChange }: LatencyOffsetItemProps
       <Text variant="caption" color="muted">
         Raise it if hits that felt right are marked late, and lower it if they’re marked early.
       </Text>
+      <ProfileFieldRefusal field="latencyOffsetMs" />
     </ControlItem>
   );
 }
