@@ -7,7 +7,8 @@ import { pressButton } from "@test/pressButton";
 
 import { getCell, renderCompose } from "./renderCompose";
 
-// The real components, wrapped so that their renders are recorded. Each cell renders one Pressable.
+// The real components, wrapped so that their renders are recorded.
+// Each snare and ride cell renders one Pressable.
 jest.mock("react-native-gesture-handler", () => {
   const actual = jest.requireActual("react-native-gesture-handler");
   const value = jest.fn((props) => <actual.Pressable {...props} />);
@@ -52,6 +53,15 @@ test.each(["portrait", "tablet"] as const)(
     expect(listRenderedBars()).toEqual([1]);
   },
 );
+
+test("only the cells with a long press attach gesture handlers", async () => {
+  clearRenders();
+
+  await renderCompose({ draft: FULL_GRID });
+
+  const drumNames = new Set(listRenderedCells().map((label) => label?.split(",")[0]));
+  expect(drumNames).toEqual(new Set(["Ride", "Snare"]));
+});
 
 test("the playhead renders no cell in a whole loop", async () => {
   const { services } = await renderCompose({ draft: FULL_GRID });
