@@ -8,8 +8,8 @@ import { selectUser } from "@/store/accountSlice";
 import { requestSignInCode, signIn } from "@/store/authentication";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 
-import { CodeField } from "../components/CodeField";
 import { ResendControl } from "../components/ResendControl";
+import { SignInCodeField } from "../components/SignInCodeField";
 import { SignInLayout } from "../components/SignInLayout";
 import { describeFailure } from "../failureText";
 import { useCountdown } from "../hooks/useCountdown";
@@ -71,7 +71,11 @@ export function SignInCodeScreen({ route }: ScreenProps<"SignInCode">) {
         </>
       }
     >
-      <CodeField code={code} isInvalid={hasFailureKind(failure, "refused")} onChange={changeCode} />
+      <SignInCodeField
+        code={code}
+        isInvalid={hasFailureKind(failure, "refused")}
+        onChange={changeCode}
+      />
       {failure !== undefined && <Notice tone="danger" message={describeFailure(failure)} />}
       {isCodeResent && <Notice tone="success" message="A new code is on its way." />}
       <Button

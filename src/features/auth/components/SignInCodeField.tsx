@@ -5,10 +5,10 @@ import { Row, Text } from "@/components/ui";
 import { CODE_LENGTH, extractCode } from "@/domain/account/signInInput";
 import { applyOpacity, createStylesHook, radii, useTheme } from "@/theme";
 
-type CodeFieldProps = { code: string; isInvalid: boolean; onChange: (code: string) => void };
+type SignInCodeFieldProps = { code: string; isInvalid: boolean; onChange: (code: string) => void };
 
 /** One cell per digit, under a single invisible input that takes typing, paste and autofill. */
-export function CodeField({ code, isInvalid, onChange }: CodeFieldProps) {
+export function SignInCodeField({ code, isInvalid, onChange }: SignInCodeFieldProps) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
