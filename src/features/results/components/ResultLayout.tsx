@@ -7,38 +7,30 @@ type ResultLayoutProps = Record<"score" | "celebration" | "tip" | "details" | "r
 
 /**
  * A tablet in landscape has the review in its own column. Other wide windows put the tip beside the
- * score, where it needs no scrolling, and give the charts the full width. `review` stays mounted
- * across these layouts, so a rotation keeps the selected bar and its playback.
+ * score, where it needs no scrolling, and give the charts the full width. `score` and `review` stay
+ * mounted across these layouts, so a rotation neither replays the stars nor stops the playback.
  */
 export function ResultLayout({ score, celebration, tip, details, review }: ResultLayoutProps) {
   const { isTablet, isLandscape, hasTwoColumns } = useWindowLayout();
   const hasReviewColumn = isTablet && isLandscape && Boolean(review);
-  const summary =
-    hasTwoColumns && !hasReviewColumn ? (
-      <>
-        <Row align="stretch" gap="lg">
-          <Column flex={1} gap="lg">
-            {score}
-          </Column>
-          <Row flex={1} align="stretch">
-            {tip}
-          </Row>
-        </Row>
-        {celebration}
-      </>
-    ) : (
-      <>
-        {score}
-        {celebration}
-        {tip}
-      </>
-    );
+  const isTipBesideScore = isTablet ? !isLandscape && Boolean(review) : hasTwoColumns;
+  const gap = hasTwoColumns ? "lg" : "md";
+  const flex = isTipBesideScore ? 1 : undefined;
   return (
     <AdaptiveColumns
       isStacked={!hasReviewColumn}
       first={
         <>
-          {summary}
+          <Column gap={gap} style={{ flexDirection: isTipBesideScore ? "row" : "column" }}>
+            <Column gap={gap} flex={flex}>
+              {score}
+              {!isTipBesideScore && celebration}
+            </Column>
+            <Row align="stretch" flex={flex}>
+              {tip}
+            </Row>
+          </Column>
+          {isTipBesideScore && celebration}
           {details}
         </>
       }
