@@ -12,18 +12,18 @@ type CheckoutFooterProps = { plan: Plan; status: CheckoutStatus; onBuy: () => vo
 
 export function CheckoutFooter({ plan, status, onBuy }: CheckoutFooterProps) {
   const navigation = useStackNavigation();
-  const { isLandscapePhone } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   const action =
     status === "purchaseFailed" ? "Try again" : `Buy ${PLAN_NAMES[plan.id].toLowerCase()}`;
   return (
-    <Column style={isLandscapePhone ? styles.oneRow : styles.twoRows}>
+    <Column style={isLandscape ? styles.oneRow : styles.twoRows}>
       <Button
         label={`${action} · ${plan.displayPrice}`}
         isLoading={status === "buying"}
         onPress={onBuy}
-        style={isLandscapePhone && styles.flexible}
+        style={isLandscape && styles.flexible}
       />
-      <Row gap="sm" style={isLandscapePhone && styles.flexible}>
+      <Row gap="sm" style={isLandscape && styles.flexible}>
         <Text variant="caption" color="muted" style={styles.flexible}>
           Renews each {plan.period} until you cancel.
         </Text>

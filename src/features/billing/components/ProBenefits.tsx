@@ -7,7 +7,7 @@ import { spacing } from "@/theme";
 
 const BENEFITS = [
   `All ${COURSES.length} courses and ${LESSONS.length} lessons`,
-  `Expert grading, down to ${GRADING_WINDOWS.expert.perfectMs} ms`,
+  `Expert grading, down to ${GRADING_WINDOWS.expert.perfectMs}\u00A0ms`,
   "Unlimited saved grooves",
 ];
 

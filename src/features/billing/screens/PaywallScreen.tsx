@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import {
   AdaptiveColumns,
   Button,
   Card,
+  Column,
   Header,
   LoadingState,
   Notice,
@@ -48,7 +50,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
 type ProOfferProps = { reason: PaywallReason; isUnconfirmed: boolean; onClose: () => void };
 
 function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
-  const { isLandscapePhone } = useWindowLayout();
+  const { isLandscape, isLandscapePhone } = useWindowLayout();
   const { plans, reloadPlans } = usePlans();
   const { status, startPurchase, startRestore } = useCheckout();
   const [selectedId, setSelectedId] = useState<ProductId>();
@@ -76,7 +78,7 @@ function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
 
   return (
     <Screen
-      width={isLandscapePhone ? "page" : "reading"}
+      width={isLandscape ? "page" : "reading"}
       header={
         <Header
           backAction="close"
@@ -109,23 +111,37 @@ function ProOffer({ reason, isUnconfirmed, onClose }: ProOfferProps) {
         />
       )}
       {isLandscapePhone ? (
-        <AdaptiveColumns
-          first={hero}
-          second={
-            <>
-              {planChoice}
-              <ProBenefits />
-            </>
-          }
-        />
-      ) : (
         <>
-          {hero}
-          <ProBenefits />
-          {planChoice}
+          <AdaptiveColumns
+            first={hero}
+            second={
+              <>
+                {planChoice}
+                <ProBenefits />
+              </>
+            }
+          />
+          <CourseLibrary />
         </>
+      ) : (
+        <Column justify={isLandscape ? "center" : "flex-start"} style={styles.offer}>
+          <AdaptiveColumns
+            isStacked={!isLandscape}
+            first={
+              <>
+                {hero}
+                <ProBenefits />
+              </>
+            }
+            second={
+              <>
+                {planChoice}
+                <CourseLibrary />
+              </>
+            }
+          />
+        </Column>
       )}
-      <CourseLibrary />
     </Screen>
   );
 }
@@ -150,3 +166,5 @@ function PurchaseSuccess({ onClose }: { onClose: () => void }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ offer: { flexGrow: 1 } });
