@@ -94,6 +94,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
