@@ -51,6 +51,17 @@ scene("Player with a kit", async ({ page, capture }) => {
   await capture("player-disconnected");
 });
 
+scene("Player with a sixteen-bar piece", async ({ page, capture }) => {
+  await connectKit(page);
+  await openPlayer(page, "fills-12", { tempoPct: 60, profile: "standard" });
+  await capture("player-ready-long");
+
+  await setKitPerformance(page, LEARNER_PERFORMANCE);
+  await startRun(page);
+  await expect(page.getByText(/in a row/)).toBeVisible();
+  await capture("player-playing-long");
+});
+
 scene("Player's sheets", async ({ page, capture }) => {
   await openPlayer(page, "pulse-05");
   await getButton(page, "Practice options").click();

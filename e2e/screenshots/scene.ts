@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test";
 
 import { CONTEXT_OPTIONS } from "../support/browser";
 import { expect, test } from "../support/fixtures";
+import { findUndersizedTouchTargets } from "./touchTargets";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
 
@@ -27,6 +28,11 @@ const RELAYOUT_MS = 300;
 
 async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(RELAYOUT_MS);
+}
+
+async function resizeWindow(page: Page, sizeName: keyof typeof VIEWPORTS) {
+  await page.setViewportSize(VIEWPORTS[sizeName]);
   await page.waitForTimeout(RELAYOUT_MS);
 }
 
@@ -63,11 +69,15 @@ async function checkAccessibility(page: Page, stateName: string) {
     );
     expect.soft(failures, `${stateName} in ${scheme} mode`).toEqual([]);
   }
+  await resizeWindow(page, "small-phone");
+  expect.soft(await findUndersizedTouchTargets(page), `touch targets of ${stateName}`).toEqual([]);
+  await resizeWindow(page, "phone");
 }
 
 /**
  * A scene brings a screen into its states and calls `capture` in each. The `screenshots` project
- * saves pictures of the state, and the `accessibility` project checks it with axe.
+ * saves pictures of the state, and the `accessibility` project checks it with axe and measures its
+ * touch targets on the smallest phone.
  */
 export const scene = test.extend<{ capture: (stateName: string) => Promise<void> }>({
   async capture({ page }, provideFixture, { project }) {
