@@ -28,7 +28,7 @@ export async function openPlayer(page: Page, lessonId: string, drill?: Drill) {
 }
 
 /** Defines `window.tapPad`, whose touch carries its own timestamp, as a touch screen's does. */
-export async function installTapPad(page: Page) {
+async function installTapPad(page: Page) {
   await page.evaluate((voiceLabels) => {
     window.tapPad = (voice, timestampMs) => {
       const target = document.querySelector(`[aria-label="${voiceLabels[voice]} pad"]`);
@@ -61,13 +61,6 @@ export async function startRun(page: Page) {
 
 export async function waitForResults(page: Page) {
   await expect(getButton(page, "Retry")).toBeVisible({ timeout: RUN_TIMEOUT_MS });
-}
-
-/** Ends a run or a loop early on a phone, up to Results. */
-export async function stopRun(page: Page) {
-  await getButton(page, "Pause").click();
-  await getButton(page, "Stop and see results").click();
-  await waitForResults(page);
 }
 
 /** Plays the open lesson on the pads, from Start to Results. */
