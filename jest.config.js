@@ -40,6 +40,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test loads the whole app, so a worker's heap grows until it is restarted.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       ...shared,
