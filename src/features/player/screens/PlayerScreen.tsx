@@ -67,5 +67,6 @@ const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   // Out of the flow, so that the staff does not move when the notice appears mid-run.
   overTitle: { position: "absolute", top: 0, left: sizes.largeControl, width: 230 },
-  overMeter: { position: "absolute", left: spacing.md, right: spacing.md, bottom: spacing.xl },
+  // A percentage, because the meter's card grows with the window's height.
+  overMeter: { position: "absolute", left: spacing.md, right: spacing.md, bottom: "3%" },
 }));
