@@ -1,5 +1,12 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { type ComponentRef, type Ref, useImperativeHandle, useRef, useState } from "react";
+import {
+  type ComponentRef,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import {
   type GestureResponderEvent,
   type StyleProp,
@@ -73,8 +80,6 @@ export function Pads({ voices, onHit, style, ref }: PadsProps) {
       ({ identifier, timestamp }) => timestampByTouchIdRef.current.get(identifier) !== timestamp,
     );
     if (newTouches.length === 0) return;
-    // `onLayout` does not fire when only an ancestor moves.
-    measureOrigin();
     const origin = originRef.current;
     for (const { identifier, timestamp, pageX, pageY } of newTouches) {
       timestampByTouchIdRef.current.set(identifier, timestamp);
@@ -84,6 +89,8 @@ export function Pads({ voices, onHit, style, ref }: PadsProps) {
   }
 
   useImperativeHandle(ref, () => ({ handleTouches }));
+  // `onLayout` does not fire when only an ancestor moves, as after a change of the safe area.
+  useLayoutEffect(measureOrigin);
 
   return (
     <View

@@ -1,11 +1,12 @@
-import { useMemo } from "react";
-import { View } from "react-native";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
+import type { BarGrades } from "@/domain/grading/types";
 import type { DrumVoice } from "@/domain/lesson/voices";
 import type { BarLayout } from "@/domain/notation/layoutBar";
 
-import { listBackgroundLayers, listForegroundLayers, type TimedGrades } from "./barLayers";
+import { listBackgroundLayers } from "./barLayers";
 import { describeBar } from "./describeBar";
 import { LayerPaths } from "./LayerPaths";
 
@@ -14,9 +15,12 @@ type BarDrawingProps = {
   /** Points per staff space. */
   scale: number;
   color?: string;
-  timedGrades?: TimedGrades;
   /** When given, the other voices are dimmed. */
   practisedVoices?: DrumVoice[];
+  /** The grades that the accessibility label states. */
+  labelGrades?: BarGrades;
+  /** SVG elements over the notation, in staff spaces. */
+  children?: ReactNode;
 };
 
 /** Draws one bar in its own `Svg`, because any change repaints a whole `Svg` on a phone. */
@@ -24,8 +28,9 @@ export function BarDrawing({
   layout,
   scale,
   color,
-  timedGrades,
   practisedVoices,
+  labelGrades,
+  children,
 }: BarDrawingProps) {
   const { bar, frame, width } = layout;
   const background = useMemo(
@@ -36,7 +41,7 @@ export function BarDrawing({
     <View
       accessible
       role="img"
-      aria-label={describeBar(bar, timedGrades?.grades)}
+      aria-label={describeBar(bar, labelGrades)}
       style={{ width: width * scale, height: frame.height * scale }}
     >
       {/* `Svg` truncates a numeric size to whole points, which would leave gaps between bars. */}
@@ -45,12 +50,10 @@ export function BarDrawing({
         height="100%"
         viewBox={`0 ${frame.top} ${width} ${frame.height}`}
         preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
       >
         <LayerPaths layers={background} color={color} />
-        <LayerPaths
-          layers={listForegroundLayers(layout, timedGrades, practisedVoices)}
-          color={color}
-        />
+        {children}
       </Svg>
     </View>
   );

@@ -6,12 +6,23 @@ import { fitBar, type FitOptions } from "@/domain/notation/fitBar";
 
 import { BarDrawing } from "./BarDrawing";
 import type { TimedGrades } from "./barLayers";
+import { GradePaths } from "./GradePaths";
 
 type FittedBarProps = FitOptions & {
   bar: Bar;
   color?: string;
   timedGrades?: TimedGrades;
 };
+
+type GradedBarProps = ReturnType<typeof fitBar> & Pick<FittedBarProps, "color" | "timedGrades">;
+
+function GradedBar({ timedGrades, ...drawing }: GradedBarProps) {
+  return (
+    <BarDrawing {...drawing} labelGrades={timedGrades?.grades}>
+      {timedGrades && <GradePaths layout={drawing.layout} {...timedGrades} />}
+    </BarDrawing>
+  );
+}
 
 /** Compares props by value, because an edit of one bar rebuilds the notes of the whole pattern. */
 export const FittedBar = memo(
@@ -20,7 +31,7 @@ export const FittedBar = memo(
     return (
       <View style={{ height, justifyContent: "center" }}>
         {width > 0 && (
-          <BarDrawing {...fitBar(bar, options)} color={color} timedGrades={timedGrades} />
+          <GradedBar {...fitBar(bar, options)} color={color} timedGrades={timedGrades} />
         )}
       </View>
     );

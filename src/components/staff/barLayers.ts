@@ -18,16 +18,13 @@ export function listBackgroundLayers(layout: BarLayout, practisedVoices?: DrumVo
   ]);
 }
 
-/** Returns the noteheads of a bar and everything that shows a hit. */
+/** Returns the paths that show hits and misses. They are drawn over the background. */
 export function listForegroundLayers(
   layout: BarLayout,
-  timedGrades?: TimedGrades,
-  practisedVoices?: DrumVoice[],
+  { grades, tickDurationMs }: TimedGrades,
 ): Layer[] {
   return mergeLayers([
-    ...listGradeLayers(layout, timedGrades?.grades, practisedVoices),
-    ...(timedGrades
-      ? listHitDotLayers(layout, timedGrades.grades, timedGrades.tickDurationMs)
-      : []),
+    ...listGradeLayers(layout, grades),
+    ...listHitDotLayers(layout, grades, tickDurationMs),
   ]);
 }

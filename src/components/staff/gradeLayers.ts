@@ -1,6 +1,5 @@
 import type { BarGrades, ExtraHit, GradedNote } from "@/domain/grading/types";
 import type { Note } from "@/domain/lesson/types";
-import type { DrumVoice } from "@/domain/lesson/voices";
 import { MUSIC_GLYPHS } from "@/domain/notation/glyphs.generated";
 import { type BarLayout, getTickX } from "@/domain/notation/layoutBar";
 import { placeGlyph, type Shape } from "@/domain/notation/shapes";
@@ -8,7 +7,7 @@ import { getVoiceY, VOICE_NOTATION } from "@/domain/notation/voiceNotation";
 
 import type { Layer } from "./layers";
 import { traceCircle, traceTriangle } from "./pathData";
-import { createShapeLayer, isPractised } from "./shapeLayers";
+import { createShapeLayer } from "./shapeLayers";
 
 // Sizes of the grade marks, in staff spaces. Between close notes, an early triangle is raised and a
 // late one lowered by `stagger`, so that both fit in one gap.
@@ -18,32 +17,23 @@ const MIN_REGULAR_NOTE_DISTANCE = 2.45;
 
 type MarkSizes = typeof REGULAR_MARKS;
 
-export function findGradedNote(grades: BarGrades | undefined, note: Note | null) {
-  return grades?.notes.find(({ tick, voice }) => tick === note?.tick && voice === note.voice);
+export function findGradedNote(grades: BarGrades, note: Note | null) {
+  return grades.notes.find(({ tick, voice }) => tick === note?.tick && voice === note.voice);
 }
 
-/** Returns the noteheads in their grades' colors, the grade marks and the extra hits. */
-export function listGradeLayers(
-  layout: BarLayout,
-  grades?: BarGrades,
-  practisedVoices?: DrumVoice[],
-): Layer[] {
+/** Returns the graded noteheads in their colors, the grade marks and the extra hits. */
+export function listGradeLayers(layout: BarLayout, grades: BarGrades): Layer[] {
   const noteheadLayers = layout.shapes
     .filter(({ kind }) => kind === "notehead")
     .flatMap((notehead) => {
       const grade = findGradedNote(grades, notehead.note)?.grade;
-      if (!grade)
-        return createShapeLayer(
-          notehead,
-          isPractised(notehead, practisedVoices) ? "main" : "dimmed",
-        );
+      if (!grade) return [];
       return [
         createShapeLayer(notehead, grade),
         ...listMarkLayers(notehead, grade, getMarkSizes(layout, notehead.tick)),
       ];
     });
-  const extraLayers = grades?.extras.map((extra) => createExtraLayer(layout, extra)) ?? [];
-  return [...noteheadLayers, ...extraLayers];
+  return [...noteheadLayers, ...grades.extras.map((extra) => createExtraLayer(layout, extra))];
 }
 
 function getMarkSizes({ bar, tickWidth }: BarLayout, tick: number): MarkSizes {

@@ -1,3 +1,4 @@
+import { GRADE_LABELS } from "@/domain/grading/labels";
 import type { Colors } from "@/theme";
 
 import type { Ink, Layer } from "./layers";
@@ -5,6 +6,8 @@ import type { Ink, Layer } from "./layers";
 // Stroke widths, in staff spaces.
 const LIGHT_THICKENING = 0.07;
 const DARK_THICKENING = 0.11;
+/** A grade is drawn over its notehead, and must cover that notehead's antialiased edge. */
+const GRADE_THICKENING = 0.07;
 const RING_THICKNESS = 0.13;
 const RING_DASHES = [0.36, 0.268];
 
@@ -45,7 +48,9 @@ export function getLayerStyle({ ink, paint }: Layer, palette: Palette) {
     };
   }
   const fill = { fill: color, fillOpacity: opacity };
-  if (paint === "filled") return fill;
-  const strokeWidth = palette.isDark ? DARK_THICKENING : LIGHT_THICKENING;
+  const thickening = palette.isDark ? DARK_THICKENING : LIGHT_THICKENING;
+  const strokeWidth =
+    (paint === "thickened" ? thickening : 0) + (ink in GRADE_LABELS ? GRADE_THICKENING : 0);
+  if (strokeWidth === 0) return fill;
   return { ...fill, stroke: color, strokeOpacity: opacity, strokeWidth };
 }

@@ -30,19 +30,21 @@ export function createShapeLayer(shape: Shape, ink = INKS_BY_KIND[shape.kind] ??
   };
 }
 
-export function isPractised({ note }: Shape, practisedVoices: DrumVoice[] | undefined): boolean {
-  return note !== null && (practisedVoices?.includes(note.voice) ?? true);
+function isPractised({ note }: Shape, practisedVoices: DrumVoice[]): boolean {
+  return note !== null && practisedVoices.includes(note.voice);
 }
 
-/** Returns everything but the noteheads. A part without a practised note is dimmed as a whole. */
+/** Dims each notehead outside `practisedVoices`, and the whole of a part without a practised note. */
 export function listStaticLayers(shapes: Shape[], practisedVoices?: DrumVoice[]): Layer[] {
+  if (!practisedVoices) return shapes.map((shape) => createShapeLayer(shape));
   const practisedParts = new Set(
     shapes.filter((shape) => isPractised(shape, practisedVoices)).map(({ part }) => part),
   );
-  return shapes
-    .filter(({ kind }) => kind !== "notehead")
-    .map((shape) => {
-      const isDimmed = practisedVoices && shape.part && !practisedParts.has(shape.part);
-      return createShapeLayer(shape, isDimmed ? "dimmed" : undefined);
-    });
+  return shapes.map((shape) => {
+    const isDimmed =
+      shape.kind === "notehead"
+        ? !isPractised(shape, practisedVoices)
+        : shape.part && !practisedParts.has(shape.part);
+    return createShapeLayer(shape, isDimmed ? "dimmed" : undefined);
+  });
 }

@@ -2,9 +2,10 @@ import type { BarGrades, GradedNote } from "@/domain/grading/types";
 import { getTickX } from "@/domain/notation/layoutBar";
 import { getShape, layoutSteps } from "@test/engraving";
 
-import { listBackgroundLayers, listForegroundLayers } from "../barLayers";
+import { listBackgroundLayers } from "../barLayers";
 import { listGradeLayers } from "../gradeLayers";
-import { getLayerKey, type Layer } from "../layers";
+import { getLayerKey, type Layer, mergeLayers } from "../layers";
+import { listStaticLayers } from "../shapeLayers";
 import { listHitDotLayers } from "../timingStripLayers";
 
 const SNARE_BAR = layoutSteps("snare | . x . . |");
@@ -35,7 +36,6 @@ test("a grade leaves the other note of a chord uncolored", () => {
 
   expect(listGradeLayers(layout, gradeSnare("perfect", 0)).map(({ ink }) => ink)).toEqual([
     "perfect",
-    "main",
   ]);
 });
 
@@ -60,7 +60,7 @@ test("a missed note has a dashed ring", () => {
 });
 
 test("an extra hit is drawn at its tick, on its drum's position", () => {
-  const [, extra] = listGradeLayers(SNARE_BAR, {
+  const [extra] = listGradeLayers(SNARE_BAR, {
     notes: [],
     extras: [{ tick: 1000, voice: "kick" }],
   });
@@ -81,7 +81,9 @@ test("the timing strip has no dot for a missed note", () => {
 });
 
 test("the noteheads of unpractised voices are dimmed", () => {
-  const layers = listForegroundLayers(GROOVE_BAR, undefined, ["snare", "kick"]);
+  const noteheads = GROOVE_BAR.shapes.filter(({ kind }) => kind === "notehead");
+
+  const layers = mergeLayers(listStaticLayers(noteheads, ["snare", "kick"]));
 
   expect(layers.map(getLayerKey)).toEqual(["dimmed-thickened", "main-filled"]);
 });

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { BarDrawing } from "@/components/staff/BarDrawing";
+import { GradePaths } from "@/components/staff/GradePaths";
 import { Text } from "@/components/ui/Text";
 
 import { BAR_MS, BEAT_MS, listSavedSessions, renderPlayer } from "./renderPlayer";
@@ -9,8 +9,8 @@ import { BAR_MS, BEAT_MS, listSavedSessions, renderPlayer } from "./renderPlayer
 jest.mock("@/components/ui/Text", () => ({
   Text: jest.fn(jest.requireActual("@/components/ui/Text").Text),
 }));
-jest.mock("@/components/staff/BarDrawing", () => ({
-  BarDrawing: jest.fn(jest.requireActual("@/components/staff/BarDrawing").BarDrawing),
+jest.mock("@/components/staff/GradePaths", () => ({
+  GradePaths: jest.fn(jest.requireActual("@/components/staff/GradePaths").GradePaths),
 }));
 
 /** Stops just before the third note of bar 2, with the recorded renders cleared. */
@@ -18,7 +18,7 @@ async function renderRunBeforeHit(window: "portrait" | "tablet" = "portrait") {
   const player = await renderPlayer({ hasKit: true, window });
   await player.startRun(BAR_MS + 1.9 * BEAT_MS);
   jest.mocked(Text).mockClear();
-  jest.mocked(BarDrawing).mockClear();
+  jest.mocked(GradePaths).mockClear();
   return player;
 }
 
@@ -27,7 +27,7 @@ test.each(["portrait", "tablet"] as const)(
   async (window) => {
     const { advanceTime } = await renderRunBeforeHit(window);
     await advanceTime(BEAT_MS / 2);
-    expect(jest.mocked(BarDrawing).mock.calls.map(([{ layout }]) => layout.bar.number)).toEqual([
+    expect(jest.mocked(GradePaths).mock.calls.map(([{ layout }]) => layout.bar.number)).toEqual([
       2,
     ]);
   },

@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useMemo, useSyncExternalStore } from "react
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
+import { GRADING_WINDOWS } from "@/domain/grading/profiles";
 import { METERS, TICKS_PER_QUARTER } from "@/domain/lesson/meter";
 import type { BarRange, Pattern } from "@/domain/lesson/types";
 import { clamp } from "@/domain/math/clamp";
@@ -23,7 +24,7 @@ type RestingPoint = { loop: BarRange | undefined; bar: number };
 /**
  * Follows `anchor`. `position` is animated on the UI thread and causes no render. No render
  * coincides with a downbeat: `barIndex`, the integer part of `position`, changes one margin after
- * the barline. On a loop, `isNearBarline` holds from one margin before the barline until then.
+ * the barline. On a loop, `isNearBarline` holds from the earliest hit for that downbeat until then.
  */
 export function usePlayhead(
   pattern: Pattern,
@@ -64,11 +65,18 @@ function usePlayOrder(
   );
 }
 
+/** Returns the least odd multiple of `marginMs` that covers the widest grading window. */
+function getLeadMs(marginMs: number): number {
+  const sixteenthMs = 2 * marginMs;
+  const uncoveredMs = GRADING_WINDOWS.easy.earlyLateMs + BAR_POLL_INTERVAL_MS - marginMs;
+  return marginMs + Math.ceil(uncoveredMs / sixteenthMs) * sixteenthMs;
+}
+
 function getMovingBar(anchor: TimelineAnchor | null, ticksPerBar: number, timeMs: number) {
   if (!anchor) return { movingBarIndex: null, isNearBarline: false };
   const marginMs = BARLINE_MARGIN_TICKS * anchor.tickDurationMs;
   const movingBarIndex = Math.floor(getPosition(anchor, ticksPerBar, timeMs - marginMs));
-  const upcomingPosition = getPosition(anchor, ticksPerBar, timeMs + marginMs);
+  const upcomingPosition = getPosition(anchor, ticksPerBar, timeMs + getLeadMs(marginMs));
   return {
     movingBarIndex,
     isNearBarline: anchor.isLooping && upcomingPosition >= movingBarIndex + 1,
