@@ -7,6 +7,9 @@ import type { Run, RunConfig } from "@/domain/run/types";
 import { createSeededRandom } from "../seededRandom";
 import { listStrokes, type Performance, type Stroke } from "./performance";
 
+/** Listing strokes walks the whole pattern, which is too slow for each update of a run. */
+const QUEUE_DURATION_MS = 10_000;
+
 /** A snare stroke `offsetMs` after each scheduled sound, as in a calibration. */
 export type ClickResponse = { offsetMs: number; jitterMs?: number };
 
@@ -15,15 +18,23 @@ export function createScriptedDrummer(clock: Clock, playStroke: (stroke: Stroke)
   const random = createSeededRandom(1);
   let performance: Performance | null = null;
   let clickResponse: ClickResponse | null = null;
-  let running: { pattern: Pattern; anchor: TimelineAnchor; playedUntilMs: number } | null = null;
+  let running: { pattern: Pattern; anchor: TimelineAnchor } | null = null;
+  let queue = { strokes: [] as Stroke[], untilMs: 0 };
+
+  function resetQueue() {
+    queue = { strokes: [], untilMs: clock.getTimeMs() };
+  }
 
   function playDueStrokes() {
-    if (!running) return;
-    const { pattern, anchor, playedUntilMs } = running;
+    if (!running || !performance) return;
     const nowMs = clock.getTimeMs();
-    running.playedUntilMs = nowMs;
-    if (!performance) return;
-    listStrokes({ pattern, anchor, performance }, playedUntilMs, nowMs).forEach(playStroke);
+    if (queue.untilMs < nowMs) {
+      const untilMs = nowMs + QUEUE_DURATION_MS;
+      queue.strokes.push(...listStrokes({ ...running, performance }, queue.untilMs, untilMs));
+      queue.untilMs = untilMs;
+    }
+    const dueCount = queue.strokes.findLastIndex(({ timeMs }) => timeMs <= nowMs) + 1;
+    queue.strokes.splice(0, dueCount).forEach(playStroke);
   }
 
   /** Delivers due strokes before each update of a run, so that a stall cannot cause a miss. */
@@ -53,6 +64,7 @@ export function createScriptedDrummer(clock: Clock, playStroke: (stroke: Stroke)
     setPerformance(nextPerformance: Performance | null) {
       playDueStrokes();
       performance = nextPerformance;
+      resetQueue();
     },
     setClickResponse(response: ClickResponse | null) {
       clickResponse = response;
@@ -61,7 +73,8 @@ export function createScriptedDrummer(clock: Clock, playStroke: (stroke: Stroke)
       const run = createRun({ ...config, clock: runClock });
       run.anchor.subscribe(() => {
         const anchor = run.anchor.getSnapshot();
-        running = anchor && { pattern: config.pattern, anchor, playedUntilMs: clock.getTimeMs() };
+        running = anchor && { pattern: config.pattern, anchor };
+        resetQueue();
       });
       return run;
     },
