@@ -11,8 +11,8 @@ import { createShapeLayer } from "./shapeLayers";
 
 // Sizes of the grade marks, in staff spaces. Between close notes, an early triangle is raised and a
 // late one lowered by `stagger`, so that both fit in one gap.
-const REGULAR_MARKS = { gap: 0.14, width: 0.58, height: 0.76, stagger: 0, ringRadius: 1 };
-const COMPACT_MARKS = { gap: 0.06, width: 0.46, height: 0.6, stagger: 0.25, ringRadius: 0.84 };
+const REGULAR_MARKS = { gap: 0.22, width: 0.5, height: 0.66, stagger: 0, ringRadius: 1 };
+const COMPACT_MARKS = { gap: 0.13, width: 0.37, height: 0.5, stagger: 0.25, ringRadius: 0.84 };
 const MIN_REGULAR_NOTE_DISTANCE = 2.45;
 
 type MarkSizes = typeof REGULAR_MARKS;

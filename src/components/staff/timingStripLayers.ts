@@ -14,8 +14,8 @@ import { traceCapsule, traceCircle, traceRectangle } from "./pathData";
 const LEFT_OVERHANG = 1.55;
 const ONSET_LINE_THICKNESS = 0.1;
 const ONSET_LINE_INSET = 0.35;
-const DOT_RADIUS = 0.33;
-const MAX_DOT_SPREAD = TIMING_STRIP_HEIGHT - 2.4 * DOT_RADIUS;
+const DOT_RADIUS = 0.3;
+const MAX_DOT_SPREAD = TIMING_STRIP_HEIGHT - 2.6 * DOT_RADIUS;
 
 function getStripBox({ frame, downbeatX, width }: BarLayout): Box | null {
   const top = frame.timingStripTop;

@@ -1,14 +1,19 @@
 import type { BarGrades } from "../grading/types";
 import { METERS } from "../lesson/meter";
-import { createObservable, type MutableObservable, type Observable } from "./observable";
+import { createObservable, type MutableObservable } from "./observable";
 import type { RunPlan } from "./plan";
 import { countBars, getBarNumber } from "./timeline";
+import type { Run } from "./types";
 
 export const NO_GRADES: BarGrades = { notes: [], extras: [] };
 
-/** The grades that the staff shows, by bar number. */
-export type BarDisplay = {
-  getBarGrades: (bar: number) => Observable<BarGrades>;
+/** A cleared pass is kept for this many bars, because a phone shows it as the previous bar. */
+const RETAINED_BAR_COUNT = 3;
+
+/** The grades that the staff shows, by bar number and by pass. */
+export type BarDisplay = Pick<Run, "getBarGrades" | "getPassGrades"> & {
+  /** Makes playhead indexes count from the first bar of the repetition that holds `barIndex`. */
+  setOrigin: (barIndex: number) => void;
   setGrades: (barIndex: number, grades: BarGrades) => void;
   /** Clears a loop's previous grades ahead of `positionBars`, a fractional bar index. */
   setPosition: (positionBars: number) => void;
@@ -43,15 +48,34 @@ function getClearedUntilBars(positionBars: number, barCount: number): number {
 
 export function createBarDisplay(initialPlan: RunPlan): BarDisplay {
   const observablesByBar = new Map<number, MutableObservable<BarGrades>>();
+  const observablesByPlayheadIndex = new Map<number, MutableObservable<BarGrades>>();
   const gradesByBarIndex = new Map<number, BarGrades>();
   const { ticksPerBar } = METERS[initialPlan.pattern.timeSig];
   let plan = initialPlan;
   let clearedUntilBars = -Infinity;
+  let originBarIndex = 0;
 
   function getBarGrades(bar: number): MutableObservable<BarGrades> {
     const observable = observablesByBar.get(bar) ?? createObservable(NO_GRADES, hasEqualGrades);
     observablesByBar.set(bar, observable);
     return observable;
+  }
+
+  function readPass(playheadIndex: number): BarGrades {
+    return gradesByBarIndex.get(originBarIndex + playheadIndex) ?? NO_GRADES;
+  }
+
+  function getPassGrades(playheadIndex: number): MutableObservable<BarGrades> {
+    const observable =
+      observablesByPlayheadIndex.get(playheadIndex) ??
+      createObservable(readPass(playheadIndex), hasEqualGrades);
+    observablesByPlayheadIndex.set(playheadIndex, observable);
+    return observable;
+  }
+
+  function setOrigin(barIndex: number) {
+    originBarIndex = plan.isLooping ? barIndex - (barIndex % countBars(plan.range)) : 0;
+    observablesByPlayheadIndex.forEach((pass, index) => pass.setSnapshot(readPass(index)));
   }
 
   function publishBar(bar: number) {
@@ -70,9 +94,12 @@ export function createBarDisplay(initialPlan: RunPlan): BarDisplay {
 
   return {
     getBarGrades,
+    getPassGrades,
+    setOrigin,
 
     setGrades(barIndex, grades) {
       gradesByBarIndex.set(barIndex, grades);
+      observablesByPlayheadIndex.get(barIndex - originBarIndex)?.setSnapshot(grades);
       publishBar(getBarNumber(plan.range, barIndex));
     },
 
@@ -83,7 +110,10 @@ export function createBarDisplay(initialPlan: RunPlan): BarDisplay {
       clearedUntilBars = untilBars;
       gradesByBarIndex.forEach((_, barIndex) => {
         if (barIndex >= untilBars) return;
-        if (barIndex + 1 <= untilBars) gradesByBarIndex.delete(barIndex);
+        if (barIndex + 1 + RETAINED_BAR_COUNT <= untilBars) {
+          gradesByBarIndex.delete(barIndex);
+          observablesByPlayheadIndex.delete(barIndex - originBarIndex);
+        }
         publishBar(getBarNumber(plan.range, barIndex));
       });
     },
@@ -93,6 +123,7 @@ export function createBarDisplay(initialPlan: RunPlan): BarDisplay {
       clearedUntilBars = -Infinity;
       gradesByBarIndex.clear();
       observablesByBar.forEach((observable) => observable.setSnapshot(NO_GRADES));
+      setOrigin(0);
     },
   };
 }

@@ -86,6 +86,7 @@ export function createRun(config: RunConfig): Run {
     endSegment();
     attempt.partialBars = [];
     liveScore.discardProvisionalBars();
+    display.setOrigin(attempt.completedBars.length);
     const segment = createSegment({ ...segmentPorts, attempt, liveScore }, countInBars);
     const stopTimer = clock.startInterval(update, UPDATE_INTERVAL_MS);
     state = { phase: "running", attempt, liveScore, segment, stopTimer };
@@ -102,6 +103,7 @@ export function createRun(config: RunConfig): Run {
   function enterPaused({ attempt, liveScore }: Progress, pauseReason: PauseReason) {
     leaveRunning({ phase: "paused", attempt, liveScore });
     attempt.idleRepetitionCount = 0;
+    display.setOrigin(attempt.completedBars.length);
     const bar = getBarNumber(plan.range, attempt.completedBars.length);
     publishPosition({ attempt, liveScore }, { status: "paused", pauseReason, bar });
     events.emit({ type: "paused", result: buildResult(attempt, [], input) });
@@ -109,6 +111,7 @@ export function createRun(config: RunConfig): Run {
 
   function enterFinished({ attempt, liveScore }: Progress) {
     leaveRunning({ phase: "inactive" });
+    display.setOrigin(attempt.completedBars.length);
     publishPosition({ attempt, liveScore }, { status: "finished" });
     events.emit({ type: "finished", result: buildResult(attempt, attempt.partialBars, input) });
   }
@@ -167,6 +170,7 @@ export function createRun(config: RunConfig): Run {
     readouts,
     anchor,
     getBarGrades: display.getBarGrades,
+    getPassGrades: display.getPassGrades,
     subscribeToEvents: events.subscribe,
     start,
     reset,

@@ -92,6 +92,11 @@ export type Run = {
   anchor: Observable<TimelineAnchor | null>;
   /** Returns the same observable on every call with that bar number. */
   getBarGrades: (bar: number) => Observable<BarGrades>;
+  /**
+   * Returns the grades of one pass over one bar. `playheadIndex` counts played bars as the playhead
+   * does: from the first bar of the repetition in which the run last started, resumed or paused.
+   */
+  getPassGrades: (playheadIndex: number) => Observable<BarGrades>;
   subscribeToEvents: (listener: (event: RunEvent) => void) => Unsubscribe;
 
   /** Begins a new attempt in any status, so it is also Restart. */

@@ -140,3 +140,51 @@ test("a one-bar loop clears ahead of the cursor, so its last grades stay after t
 
   expect(listShownNotes(run, 2, "offsetMs")).toEqual([5, 3, 4]);
 });
+
+describe("the passes of a one-bar loop", () => {
+  const setup = { options: { loop: { firstBar: 2, lastBar: 2 } } };
+
+  function listPassOffsets(run: Run, playheadIndex: number) {
+    const { notes } = run.getPassGrades(playheadIndex).getSnapshot();
+    return notes.map(({ offsetMs }) => offsetMs);
+  }
+
+  test("each keep their own grades", () => {
+    const { run, playHits } = startSimulatedRun(TWO_BARS, setup);
+
+    playHits(listSnareHits(1, 482, 963, 1444, 1925));
+
+    expect([0, 1, 2].map((index) => listPassOffsets(run, index))).toEqual([[1, 2, 3, 4], [5], []]);
+  });
+
+  test("count from the interrupted one during a pause", () => {
+    const { run, playHits } = startSimulatedRun(TWO_BARS, setup);
+    const firstPass = run.getPassGrades(0);
+    playHits(listSnareHits(1, 482, 963, 1444, 1925));
+
+    run.pause("user");
+
+    expect(firstPass.getSnapshot().notes).toMatchObject([{ offsetMs: 5 }]);
+  });
+
+  test("count from the resumed one after a pause", () => {
+    const { run, playHits } = startSimulatedRun(TWO_BARS, setup);
+    playHits(listSnareHits(1, 482, 963, 1444, 1925));
+    run.pause("user");
+    run.resume();
+
+    playHits(listSnareHits(9));
+
+    expect(listPassOffsets(run, 0)).toEqual([9]);
+  });
+
+  test("are empty after a restart", () => {
+    const { run, playHits } = startSimulatedRun(TWO_BARS, setup);
+    const firstPass = run.getPassGrades(0);
+    playHits(listSnareHits(1));
+
+    run.start();
+
+    expect(firstPass.getSnapshot().notes).toEqual([]);
+  });
+});

@@ -12,7 +12,6 @@ import type { Run } from "@/domain/run/types";
 import { createStylesHook, radii, spacing } from "@/theme";
 
 import { useSnapshot } from "../hooks/useSnapshot";
-import type { System } from "./arrangement";
 import { Cursor } from "./Cursor";
 import { LoopDragArea } from "./LoopDragArea";
 import { SystemView } from "./SystemView";
@@ -51,15 +50,11 @@ export function LiveScore({
     anchor ? 1 : run.position.getSnapshot().bar,
   );
   const tempoPct = useSnapshot(run.position, "tempoPct");
-  const { order, barIndex, isNearBarline, position } = usePlayhead(lesson, anchor, { loop, bar });
+  const { order, barIndex, position } = usePlayhead(lesson, anchor, { loop, bar });
   const isRunning = anchor !== null && !listenPlayback;
   const arrangement = useArrangement(lesson, { ...captions, order, width, height, isRunning });
   const systems = useMemo(() => arrangement?.listSystems(barIndex) ?? [], [arrangement, barIndex]);
   const findBarAt = arrangement?.findBarAt;
-
-  /** An early hit for the first note of a bar arrives while that bar is still the next one. */
-  const hasGrades = (system: System) =>
-    !listenPlayback && (system.hasGrades || (isNearBarline && system.isInView));
 
   const renderSystems = (selection?: BarRange) =>
     arrangement &&
@@ -72,7 +67,6 @@ export function LiveScore({
         playedRange={order.range}
         selection={selection}
         run={run}
-        hasGrades={hasGrades(system)}
         tickDurationMs={getTickDurationMs(lesson.timeSig, getPlayedBpm(lesson.bpm, tempoPct))}
         practisedVoices={practisedVoices}
       />

@@ -8,6 +8,7 @@ import Animated, {
 
 import { isBarInRange } from "@/domain/lesson/barRange";
 import type { BarRange } from "@/domain/lesson/types";
+import type { Run } from "@/domain/run/types";
 import { applyOpacity, createStylesHook } from "@/theme";
 
 import { getPlacement, INACTIVE_OPACITY, type Placement, type System } from "./arrangement";
@@ -15,7 +16,8 @@ import { LiveBar, type LiveBarProps } from "./LiveBar";
 
 const HIDDEN_PLACEMENT: Placement = { x: 0, y: 0, zoom: 1, opacity: 0, height: 0 };
 
-type SystemViewProps = Omit<LiveBarProps, "layout"> & {
+type SystemViewProps = Omit<LiveBarProps, "layout" | "grades"> & {
+  run: Run;
   system: System;
   position: SharedValue<number>;
   /** Bars outside it are dimmed. */
@@ -26,6 +28,7 @@ type SystemViewProps = Omit<LiveBarProps, "layout"> & {
 
 /** Follows its keyframes on the UI thread, so that it moves in the same frame as the cursor. */
 export const SystemView = memo(function SystemView({
+  run,
   system,
   position,
   playedRange,
@@ -33,12 +36,14 @@ export const SystemView = memo(function SystemView({
   ...barProps
 }: SystemViewProps) {
   const styles = useStyles();
-  const { bars, keyframes } = system;
+  const { bars, keyframes, playheadIndex } = system;
   const placement = useDerivedValue(() => getPlacement(keyframes, position.get()));
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, zoom, opacity, height } = placement.get() ?? HIDDEN_PLACEMENT;
     return { opacity, height, transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
+  const getGrades = (bar: number) =>
+    playheadIndex === undefined ? run.getBarGrades(bar) : run.getPassGrades(playheadIndex);
   return (
     <Animated.View aria-hidden={!system.isInView} style={[styles.system, animatedStyle]}>
       {bars.map((layout) => (
@@ -49,7 +54,7 @@ export const SystemView = memo(function SystemView({
             selection && isBarInRange(layout.bar.number, selection) && styles.selectedBar,
           ]}
         >
-          <LiveBar {...barProps} layout={layout} />
+          <LiveBar {...barProps} layout={layout} grades={getGrades(layout.bar.number)} />
         </View>
       ))}
     </Animated.View>

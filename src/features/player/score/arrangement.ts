@@ -38,7 +38,8 @@ export type System = {
   key: string;
   bars: BarLayout[];
   keyframes: Keyframe[];
-  hasGrades: boolean;
+  /** Set where a system shows one pass over its bar. Otherwise its bars show their latest grades. */
+  playheadIndex?: number;
   /** False for a system that is only mounted in advance. */
   isInView: boolean;
 };

@@ -40,8 +40,7 @@ export function arrangeForPhone(input: ArrangementInput, isPreviewRequired: bool
       key: `bar-${barIndex}`,
       bars: [getLayout(barIndex)],
       keyframes,
-      // In a loop, the grades of a bar that is still to come are those of its previous repetition.
-      hasGrades: !order.isLooping || barIndex <= currentBarIndex,
+      playheadIndex: barIndex,
       isInView: getPlacement(keyframes, currentBarIndex) !== null,
     };
   }

@@ -41,7 +41,6 @@ export function arrangeForTablet(input: ArrangementInput): Required<Arrangement>
     return {
       key: `row-${rowIndex}`,
       bars: lines[column.getLineIndex(rowIndex)] ?? [],
-      hasGrades: true,
       isInView: rowIndex < current.topRowIndex + rowCount,
       keyframes: [previous, current, next].map((pass) => ({
         fromPosition: pass.startPosition,

@@ -2,12 +2,11 @@ import { useEffect, useLayoutEffect, useMemo, useSyncExternalStore } from "react
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
-import { GRADING_WINDOWS } from "@/domain/grading/profiles";
 import { METERS, TICKS_PER_QUARTER } from "@/domain/lesson/meter";
 import type { BarRange, Pattern } from "@/domain/lesson/types";
 import { clamp } from "@/domain/math/clamp";
 import type { TimelineAnchor } from "@/domain/run/anchor";
-import { createObservable, isShallowEqual } from "@/domain/run/observable";
+import { createObservable } from "@/domain/run/observable";
 import { useServices } from "@/services/ServicesContext";
 
 import type { PlayOrder } from "./arrangement";
@@ -24,7 +23,7 @@ type RestingPoint = { loop: BarRange | undefined; bar: number };
 /**
  * Follows `anchor`. `position` is animated on the UI thread and causes no render. No render
  * coincides with a downbeat: `barIndex`, the integer part of `position`, changes one margin after
- * the barline. On a loop, `isNearBarline` holds from the earliest hit for that downbeat until then.
+ * the barline.
  */
 export function usePlayhead(
   pattern: Pattern,
@@ -36,8 +35,7 @@ export function usePlayhead(
   const order = usePlayOrder(pattern, anchor, restingPoint.loop);
   const { firstBar, lastBar } = order.range;
   const restingBarIndex = clamp(restingPoint.bar, firstBar, lastBar) - firstBar;
-  const { movingBarIndex, isNearBarline } = useMovingBar(anchor, ticksPerBar);
-  const barIndex = movingBarIndex ?? restingBarIndex;
+  const barIndex = useMovingBarIndex(anchor, ticksPerBar) ?? restingBarIndex;
   const position = useSharedValue(barIndex);
 
   // The animation restarts from the clock in each bar, so that no error accumulates.
@@ -47,7 +45,7 @@ export function usePlayhead(
       scheduleOnUI(animatePosition, position, anchor, ticksPerBar, Date.now() - clock.getTimeMs());
   }, [anchor, barIndex, clock, position, ticksPerBar]);
 
-  return { order, barIndex, isNearBarline, position };
+  return { order, barIndex, position };
 }
 
 function usePlayOrder(
@@ -65,35 +63,23 @@ function usePlayOrder(
   );
 }
 
-/** Returns the least odd multiple of `marginMs` that covers the widest grading window. */
-function getLeadMs(marginMs: number): number {
-  const sixteenthMs = 2 * marginMs;
-  const uncoveredMs = GRADING_WINDOWS.easy.earlyLateMs + BAR_POLL_INTERVAL_MS - marginMs;
-  return marginMs + Math.ceil(uncoveredMs / sixteenthMs) * sixteenthMs;
-}
-
-function getMovingBar(anchor: TimelineAnchor | null, ticksPerBar: number, timeMs: number) {
-  if (!anchor) return { movingBarIndex: null, isNearBarline: false };
+function getMovingBarIndex(anchor: TimelineAnchor | null, ticksPerBar: number, timeMs: number) {
+  if (!anchor) return null;
   const marginMs = BARLINE_MARGIN_TICKS * anchor.tickDurationMs;
-  const movingBarIndex = Math.floor(getPosition(anchor, ticksPerBar, timeMs - marginMs));
-  const upcomingPosition = getPosition(anchor, ticksPerBar, timeMs + getLeadMs(marginMs));
-  return {
-    movingBarIndex,
-    isNearBarline: anchor.isLooping && upcomingPosition >= movingBarIndex + 1,
-  };
+  return Math.floor(getPosition(anchor, ticksPerBar, timeMs - marginMs));
 }
 
-function useMovingBar(anchor: TimelineAnchor | null, ticksPerBar: number) {
+function useMovingBarIndex(anchor: TimelineAnchor | null, ticksPerBar: number) {
   const { clock } = useServices();
-  const movingBar = useMemo(
-    () => createObservable(getMovingBar(anchor, ticksPerBar, clock.getTimeMs()), isShallowEqual),
+  const barIndex = useMemo(
+    () => createObservable(getMovingBarIndex(anchor, ticksPerBar, clock.getTimeMs())),
     [anchor, clock, ticksPerBar],
   );
   useEffect(() => {
     if (!anchor) return;
-    const updateBar = () =>
-      movingBar.setSnapshot(getMovingBar(anchor, ticksPerBar, clock.getTimeMs()));
-    return clock.startInterval(updateBar, BAR_POLL_INTERVAL_MS);
-  }, [anchor, movingBar, clock, ticksPerBar]);
-  return useSyncExternalStore(movingBar.subscribe, movingBar.getSnapshot);
+    const updateBarIndex = () =>
+      barIndex.setSnapshot(getMovingBarIndex(anchor, ticksPerBar, clock.getTimeMs()));
+    return clock.startInterval(updateBarIndex, BAR_POLL_INTERVAL_MS);
+  }, [anchor, barIndex, clock, ticksPerBar]);
+  return useSyncExternalStore(barIndex.subscribe, barIndex.getSnapshot);
 }

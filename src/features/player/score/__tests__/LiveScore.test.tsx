@@ -139,6 +139,19 @@ test("a one-bar loop previews its next repetition without grades", async () => {
   expect(listBarLabels()).toEqual(["Bar 3: Snare late", "Bar 3: Snare"]);
 });
 
+test("a one-bar loop shows the previous repetition apart from the current one", async () => {
+  const { playHits, advanceTime } = await renderScore({ loop: { firstBar: 3, lastBar: 3 } });
+
+  await act(async () => playHits([{ voice: "snare", timeMs: BAR_MS + 60 }]));
+  await advanceTime(LABEL_DELAY_MS);
+
+  expect(listBarLabels()).toEqual([
+    "Bar 3: Snare missed, Snare missed, Snare missed, Snare missed",
+    "Bar 3: Snare late",
+    "Bar 3: Snare",
+  ]);
+});
+
 test("a barline causes no render while its downbeat is due", async () => {
   const pattern = parsePattern("snare | . x . . |\n\n".repeat(2));
   const { advanceTime, onRender } = await renderScore({ pattern });

@@ -87,16 +87,19 @@ describe("a phone", () => {
     ]);
   });
 
-  test.each([3, 4, 5])("shows no grades on the next bar of a loop from bar 3 to %i", (lastBar) => {
-    const arrangement = arrangeForPhone(
-      createInput({ ...size, loop: { firstBar: 3, lastBar } }),
-      true,
-    );
+  test.each([3, 4, 5])(
+    "shows a separate pass in each slot of a loop from bar 3 to %i",
+    (lastBar) => {
+      const arrangement = arrangeForPhone(
+        createInput({ ...size, loop: { firstBar: 3, lastBar } }),
+        true,
+      );
 
-    const [previous, current, next] = arrangement.listSystems(7);
+      const [previous, current, next] = arrangement.listSystems(7);
 
-    expect([previous?.hasGrades, current?.hasGrades, next?.hasGrades]).toEqual([true, true, false]);
-  });
+      expect([previous, current, next].map((system) => system?.playheadIndex)).toEqual([6, 7, 8]);
+    },
+  );
 
   test("crosses a barline with the systems that are already mounted", () => {
     const arrangement = arrangeForPhone(createInput(size), true);
