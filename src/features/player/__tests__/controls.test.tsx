@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getNativeSlider } from "@test/getNativeSlider";
 import type { TestServices } from "@test/testServices";
 import { pressButton } from "@test/pressButton";
 
-import { BAR_MS, BEAT_MS, renderPlayer } from "./renderPlayer";
+import { BAR_MS, BEAT_MS, listSavedSessions, renderPlayer } from "./renderPlayer";
 
 const FIRST_BAR = { firstBar: 1, lastBar: 1 };
 
@@ -108,6 +108,27 @@ describe("profile", () => {
 
   test("an Expert default plays as Standard without Pro", async () => {
     await renderPlayer({ settings: { defaultProfile: "expert" } });
+    expect(screen.getByRole("radio", { name: "Standard" })).toBeChecked();
+  });
+
+  test("a run finishes on Expert although Pro lapses during it", async () => {
+    const { services, store, startRun, advanceTime } = await renderPlayer({
+      isPro: true,
+      hasKit: true,
+      drill: { profile: "expert" },
+    });
+    await startRun(BAR_MS);
+    await act(async () => services.billing.expireSubscription());
+    await advanceTime(8 * BAR_MS);
+    expect(await listSavedSessions(store)).toMatchObject([
+      { profile: "expert", counts: { perfect: 30 } },
+    ]);
+  });
+
+  test("after a lapse, a change of options replaces Expert with Standard", async () => {
+    const { services } = await renderPlayer({ isPro: true, drill: { profile: "expert" } });
+    await act(async () => services.billing.expireSubscription());
+    await tapLoopBars(1);
     expect(screen.getByRole("radio", { name: "Standard" })).toBeChecked();
   });
 });

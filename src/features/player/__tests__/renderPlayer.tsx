@@ -25,6 +25,7 @@ type PlayerOptions = Omit<StackParams["Player"], "lesson"> & {
   /** Connects the scripted kit, which then plays every note on time. */
   hasKit?: boolean;
   isFirstOpening?: boolean;
+  isPro?: boolean;
   settings?: Partial<Settings>;
   services?: TestServices;
   window?: WindowName;
@@ -40,6 +41,7 @@ export async function renderPlayer({
   lessonId = "pulse-01",
   hasKit,
   isFirstOpening,
+  isPro,
   settings = {},
   services = createTestServices(),
   window = "portrait",
@@ -48,6 +50,7 @@ export async function renderPlayer({
   await setWindow(window);
   const app = await renderApp({
     services,
+    isPro,
     async prepareStore(store) {
       await store.dispatch(updateSettings(settings));
       if (!isFirstOpening) await store.dispatch(markIntroductionSeen(lessonId));

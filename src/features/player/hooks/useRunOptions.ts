@@ -16,19 +16,25 @@ export function useRunOptions(initialDrill: Drill = {}) {
   // The default is read once: a change that syncs from another device must not restart a run.
   const [initialProfile] = useState(defaultProfile);
   const [drill, setDrill] = useState(initialDrill);
+  // A lapse must not restart a run either, so it applies from the next change of options.
+  const [wasProAtLastChange, setWasProAtLastChange] = useState(isPro);
+  const hasProProfiles = isPro || wasProAtLastChange;
 
   const options = useMemo((): RunOptions => {
     const { tempoPct = FULL_TEMPO_PCT, profile = initialProfile } = drill;
     return {
       ...drill,
-      profile: getPlayableProfile(profile, isPro),
+      profile: getPlayableProfile(profile, hasProProfiles),
       tempoPct: drill.isSpeedBuilderOn ? clampStartTempo(tempoPct) : tempoPct,
     };
-  }, [drill, initialProfile, isPro]);
+  }, [drill, initialProfile, hasProProfiles]);
 
   const changeOptions = useCallback(
-    (changes: Drill) => setDrill((current) => ({ ...current, ...changes })),
-    [],
+    (changes: Drill) => {
+      setDrill((current) => ({ ...current, ...changes }));
+      setWasProAtLastChange(isPro);
+    },
+    [isPro],
   );
 
   return { options, changeOptions };
