@@ -40,6 +40,7 @@ export function StaffSheet({
             <View
               key={layout.bar.number}
               ref={layout.bar.number === activeBar ? activeBarRef : undefined}
+              testID={layout.bar.number === activeBar ? "active-bar" : undefined}
               style={layout.bar.number === activeBar && styles.activeBar}
             >
               <SheetBar layout={layout} scale={sheet.scale} />

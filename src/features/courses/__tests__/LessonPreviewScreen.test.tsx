@@ -1,11 +1,14 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
 import { getLesson } from "@/content/catalog";
+import { START_DELAY_MS } from "@/domain/run/scheduler";
+import { FAKE_ROUTES } from "@dev/audioRoute/fakeAudioRoute";
 import { passLessons } from "@test/passLessons";
 import { pressButton } from "@test/pressButton";
 import { renderApp, reportLayout } from "@test/renderApp";
 
 const LESSON_DURATION_MS = 25_000;
+const BAR_MS = 3000;
 
 async function renderPreview(lessonId: string) {
   const app = await renderApp({ prepareStore: (store) => passLessons(store, ["pulse-01"]) });
@@ -52,6 +55,21 @@ test("Listen plays every note once", async () => {
     ({ sample }) => !sample.startsWith("woodblock"),
   );
   expect(drumSounds).toHaveLength(getLesson("pulse-04").notes.length);
+});
+
+test.each([
+  [100, "Bar 1"],
+  [220, "Bar 2"],
+])("with 180 ms of output latency, %i ms after a barline highlights %s", async (delayMs, bar) => {
+  const { services } = await renderPreview("pulse-04");
+  await reportLayout();
+  await act(async () => services.audioRoute.setRoute(FAKE_ROUTES.bluetooth));
+
+  await pressButton("Listen to the lesson");
+  await act(async () => services.clock.advanceBy(START_DELAY_MS + BAR_MS + delayMs));
+
+  const activeBar = within(screen.getByTestId("active-bar"));
+  expect(activeBar.getByLabelText(bar, { exact: false })).toBeOnTheScreen();
 });
 
 test.each(["Stop listening", "Preview the next lesson", "Back"])(
