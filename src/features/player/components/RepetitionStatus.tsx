@@ -5,7 +5,7 @@ import { formatAccuracy } from "@/domain/grading/labels";
 import { PASS_ACCURACY } from "@/domain/grading/score";
 import { formatBarRange } from "@/domain/lesson/barRange";
 import type { RepetitionScore } from "@/domain/run/result";
-import { REQUIRED_GOOD_REPETITIONS } from "@/domain/run/speedBuilder";
+import { GOOD_REPETITION_ACCURACY, REQUIRED_GOOD_REPETITIONS } from "@/domain/run/speedBuilder";
 import { FULL_TEMPO_PCT } from "@/domain/run/tempo";
 import { createStylesHook, radii, spacing, useWindowLayout } from "@/theme";
 
@@ -49,6 +49,7 @@ export function RepetitionStatus({ player: { run, options } }: { player: Player 
             key={repetition.repetitionNumber}
             repetition={repetition}
             isLatest={repetition === latest}
+            goodAccuracy={options.isSpeedBuilderOn ? GOOD_REPETITION_ACCURACY : PASS_ACCURACY}
           />
         ))}
       </Row>
@@ -56,10 +57,13 @@ export function RepetitionStatus({ player: { run, options } }: { player: Player 
   );
 }
 
-function Score({ repetition, isLatest }: { repetition: RepetitionScore; isLatest: boolean }) {
+type ScoreProps = { repetition: RepetitionScore; isLatest: boolean; goodAccuracy: number };
+
+function Score({ repetition, isLatest, goodAccuracy }: ScoreProps) {
   const styles = useStyles();
   const text = formatAccuracy(repetition.accuracy);
-  const latestStyle = repetition.accuracy >= PASS_ACCURACY ? styles.passing : styles.failing;
+  const passingStyle = repetition.accuracy >= goodAccuracy ? styles.good : styles.passing;
+  const latestStyle = repetition.accuracy >= PASS_ACCURACY ? passingStyle : styles.failing;
   return (
     <View
       accessible
@@ -82,6 +86,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.inset,
   },
-  passing: { backgroundColor: colors.perfect },
+  good: { backgroundColor: colors.perfect },
+  passing: { backgroundColor: colors.brass },
   failing: { backgroundColor: colors.missed },
 }));
