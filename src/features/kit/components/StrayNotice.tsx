@@ -17,6 +17,8 @@ import { VoicePicker } from "./VoicePicker";
 type StrayNoticeProps = {
   /** Called when the assignment sheet opens. */
   onOpen?: () => void;
+  /** Shortens the notice to fit between the buttons of a header. */
+  isCompact?: boolean;
 };
 
 /** Counts unmapped notes while it is mounted, and assigns the latest one. Empty without any. */
@@ -33,7 +35,7 @@ function countStray(strays: StrayCount[], note: number): StrayCount[] {
   return [{ note, hitCount }, ...strays.filter((stray) => stray.note !== note)];
 }
 
-function KitStrayNotice({ source, onOpen }: StrayNoticeProps & { source: KitIdentity }) {
+function KitStrayNotice({ source, onOpen, isCompact }: StrayNoticeProps & { source: KitIdentity }) {
   const styles = useStyles();
   const { kit } = useServices();
   const { mapping, saveMapping } = useKitMapping(source);
@@ -66,10 +68,14 @@ function KitStrayNotice({ source, onOpen }: StrayNoticeProps & { source: KitIden
     <>
       <SaveFailureNotice />
       {latest && (
-        <Touchable onPress={() => openSheet(latest.note)} style={styles.notice}>
-          <Icon name="help-circle" color="brassText" />
+        <Touchable
+          onPress={() => openSheet(latest.note)}
+          style={[styles.notice, isCompact && styles.compact]}
+        >
+          {!isCompact && <Icon name="help-circle" color="brassText" />}
           <Text variant="bodySmall" style={styles.message}>
-            {formatCount(hitCount, "stray hit")} from an unknown pad
+            {formatCount(hitCount, "stray hit")}
+            {!isCompact && " from an unknown pad"}
           </Text>
           <Text variant="label" color="brassText">
             Assign
@@ -100,5 +106,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.brassTint,
   },
+  compact: { minHeight: sizes.header + spacing.xxs, marginTop: 0, paddingVertical: 0 },
   message: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -55,8 +55,10 @@ function PlayerFrame({ player }: { player: Player }) {
     >
       <Column flex={1}>
         {isTablet ? <TabletLayout player={player} /> : <PhoneLayout player={player} />}
-        <View style={player.isRunning && (hasTwoColumns ? styles.overTitle : styles.overMeter)}>
-          <StrayNotice onOpen={player.pauseRun} />
+        <View
+          style={player.isRunning && [styles.overTitle, hasTwoColumns && styles.besideReadouts]}
+        >
+          <StrayNotice isCompact={player.isRunning} onOpen={player.pauseRun} />
         </View>
       </Column>
     </View>
@@ -66,7 +68,11 @@ function PlayerFrame({ player }: { player: Player }) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   // Out of the flow, so that the staff does not move when the notice appears mid-run.
-  overTitle: { position: "absolute", top: 0, left: sizes.largeControl, width: 230 },
-  // A percentage, because the meter's card grows with the window's height.
-  overMeter: { position: "absolute", left: spacing.md, right: spacing.md, bottom: "3%" },
+  overTitle: {
+    position: "absolute",
+    top: 0,
+    left: sizes.largeControl,
+    right: sizes.largeControl + spacing.sm,
+  },
+  besideReadouts: { maxWidth: 200 },
 }));
