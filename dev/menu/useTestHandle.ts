@@ -1,10 +1,10 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useStore } from "react-redux";
 
 import type { CompositionDraft } from "@/domain/composition/versions";
 import type { RunRecord } from "@/domain/progress/types";
 import { saveComposition, type SaveOutcome } from "@/store/compositionEdits";
+import { useAppStore } from "@/store/hooks";
 import { saveRun } from "@/store/runs";
 import type { AppStore } from "@/store/store";
 
@@ -27,8 +27,6 @@ declare global {
     stickwiseDev: TestHandle;
   }
 }
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 /** Exposes the stand-ins to browser tests as `window.stickwiseDev`. */
 export function useTestHandle(standIns: StandIns) {

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
 import { GUEST_OWNER_ID, type User } from "@/domain/account/types";
 
@@ -18,7 +19,7 @@ export const accountSlice = createSlice({
     /** Every slice that holds an owner's data resets on this action. */
     ownerChanged: (_state, action: PayloadAction<AccountState>) => action.payload,
     userLoaded(state, action: PayloadAction<User | null>) {
-      state.user = action.payload;
+      state.user = copyWithStructuralSharing(current(state).user, action.payload);
     },
     sessionExpired(state) {
       state.isSessionExpired = true;

@@ -46,6 +46,7 @@ export const entitlementSlice = createSlice({
   },
   selectors: {
     selectSubscription: evaluateChecks,
+    selectSubscriptionStatus: (state) => evaluateChecks(state).status,
     selectIsPro: (state) => evaluateChecks(state).status === "active",
     /** Null unless the refusal leaves Pro on this device only. */
     selectPurchaseRefusalCode: ({ device, account, refusalCode }) =>
@@ -55,8 +56,12 @@ export const entitlementSlice = createSlice({
 
 export const { entitlementChanged } = entitlementSlice.actions;
 
-export const { selectSubscription, selectIsPro, selectPurchaseRefusalCode } =
-  entitlementSlice.selectors;
+export const {
+  selectSubscription,
+  selectSubscriptionStatus,
+  selectIsPro,
+  selectPurchaseRefusalCode,
+} = entitlementSlice.selectors;
 
 export function loadEntitlement(): AppThunk {
   return loadOwnerData(

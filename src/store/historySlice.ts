@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
 import { readHistory } from "@/database/history";
 import { getLocalDate } from "@/domain/progress/dates";
@@ -10,17 +11,24 @@ import type { AppThunk } from "./store";
 
 export const historySlice = createSlice({
   name: "history",
-  initialState: EMPTY_HISTORY,
+  initialState: { summary: EMPTY_HISTORY, loadCount: 0 },
   reducers: {
-    historyLoaded: (_state, action: PayloadAction<History>) => action.payload,
+    historyLoaded: (state, action: PayloadAction<History>) => ({
+      summary: copyWithStructuralSharing(current(state).summary, action.payload),
+      loadCount: state.loadCount + 1,
+    }),
   },
   extraReducers(builder) {
-    builder.addCase(ownerChanged, () => EMPTY_HISTORY);
+    builder.addCase(ownerChanged, ({ loadCount }) => ({ summary: EMPTY_HISTORY, loadCount }));
   },
-  selectors: { selectHistory: (state) => state },
+  selectors: {
+    selectHistory: (state) => state.summary,
+    /** Rises whenever the stored sessions may have changed, even if their summary has not. */
+    selectHistoryLoadCount: (state) => state.loadCount,
+  },
 });
 
-export const { selectHistory } = historySlice.selectors;
+export const { selectHistory, selectHistoryLoadCount } = historySlice.selectors;
 
 export function loadHistory(): AppThunk {
   return loadOwnerData(

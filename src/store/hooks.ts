@@ -1,7 +1,10 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch, useSelector, useStore } from "react-redux";
 
 import type { AppStore, RootState } from "./store";
 
 export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();
 
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** For state that is read on demand, and whose change must cause no render. */
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
 import { listLessonProgress } from "@/database/lessonProgress";
 import type { LessonProgress, ProgressByLesson } from "@/domain/progress/types";
@@ -13,8 +14,11 @@ export const lessonProgressSlice = createSlice({
   name: "lessonProgress",
   initialState,
   reducers: {
-    lessonProgressLoaded: (_state, action: PayloadAction<LessonProgress[]>) =>
-      Object.fromEntries(action.payload.map((progress) => [progress.lessonId, progress])),
+    lessonProgressLoaded: (state, action: PayloadAction<LessonProgress[]>) =>
+      copyWithStructuralSharing(
+        current(state),
+        Object.fromEntries(action.payload.map((progress) => [progress.lessonId, progress])),
+      ),
   },
   extraReducers(builder) {
     builder.addCase(ownerChanged, () => initialState);

@@ -16,8 +16,10 @@ import {
 } from "@test/testDevice";
 
 import { deleteAccount } from "../accountManagement";
+import { selectUser } from "../accountSlice";
 import { signOut } from "../authentication";
 import { selectHistory } from "../historySlice";
+import { selectProgressByLesson } from "../lessonProgressSlice";
 import { saveRun } from "../runs";
 
 const TODAY = "2027-01-09";
@@ -166,6 +168,18 @@ describe("owners", () => {
       expected,
       expected,
     ]);
+  });
+
+  test.each([
+    ["history", selectHistory],
+    ["lesson progress", selectProgressByLesson],
+    ["user", selectUser],
+  ])("a sync that brings nothing new keeps the identity of the %s", async (_name, selector) => {
+    const device = await launchSignedInDevice();
+    await saveSessions(device, SESSIONS);
+    const expected = device.select<unknown>(selector);
+    await syncDevices(device);
+    expect(device.select<unknown>(selector)).toBe(expected);
   });
 
   test("sign-in joins the guest's streak to the account's", async () => {

@@ -1,9 +1,8 @@
 import { useRef } from "react";
-import { useStore } from "react-redux";
 
 import { type PaywallReason, useStackNavigation } from "@/routes";
 import { selectIsPro } from "@/store/entitlementSlice";
-import type { RootState } from "@/store/store";
+import { useAppStore } from "@/store/hooks";
 
 /**
  * Returns a function that runs `action` at once with Pro. Otherwise it opens the Paywall, and runs
@@ -11,7 +10,7 @@ import type { RootState } from "@/store/store";
  */
 export function useProGate() {
   const navigation = useStackNavigation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const removeFocusListener = useRef<() => void>(undefined);
 
   return (reason: PaywallReason, action: () => void) => {

@@ -15,7 +15,7 @@ import type { ProductId } from "@/domain/entitlement/entitlement";
 import { FREE_COMPOSITION_LIMIT } from "@/domain/entitlement/freeTier";
 import type { PaywallReason, ScreenProps } from "@/routes";
 import { selectUser } from "@/store/accountSlice";
-import { selectSubscription } from "@/store/entitlementSlice";
+import { selectSubscriptionStatus } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 import { useWindowLayout } from "@/theme";
 
@@ -36,7 +36,7 @@ const HEADLINES: Record<PaywallReason, string> = {
 };
 
 export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
-  const { status } = useAppSelector(selectSubscription);
+  const status = useAppSelector(selectSubscriptionStatus);
   if (status === "active") return <PurchaseSuccess onClose={navigation.goBack} />;
   return (
     <ProOffer

@@ -2,7 +2,7 @@ import { Button, Card, Column, ProgressBar, Row, Text } from "@/components/ui";
 import type { Subscription } from "@/domain/entitlement/entitlement";
 import { FREE_COMPOSITION_LIMIT } from "@/domain/entitlement/freeTier";
 import { useStackNavigation } from "@/routes";
-import { selectSubscription } from "@/store/entitlementSlice";
+import { selectSubscriptionStatus } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 
 function describeAllowance(status: Subscription["status"], isFull: boolean): string {
@@ -17,7 +17,7 @@ function describeAllowance(status: Subscription["status"], isFull: boolean): str
 /** Shows how much of the free limit is used. Renders nothing with Pro. */
 export function AllowanceCard({ savedCount }: { savedCount: number }) {
   const navigation = useStackNavigation();
-  const { status } = useAppSelector(selectSubscription);
+  const status = useAppSelector(selectSubscriptionStatus);
   if (status === "active") return null;
 
   const isFull = savedCount >= FREE_COMPOSITION_LIMIT;

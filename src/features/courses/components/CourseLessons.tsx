@@ -16,10 +16,9 @@ export function CourseLessons({ course }: { course: CatalogCourse }) {
   const navigation = useStackNavigation();
   const openLesson = useOpenLesson();
   const isPro = useAppSelector(selectIsPro);
-  const progressByLesson = useAppSelector(selectProgressByLesson);
   const lessons = course.lessonIds.map(getLesson);
-  const firstLockedLesson = lessons.find(
-    (lesson) => getLessonState(lesson, progressByLesson) === "locked",
+  const firstLockedLesson = useAppSelector((state) =>
+    lessons.find((lesson) => getLessonState(lesson, selectProgressByLesson(state)) === "locked"),
   );
   const firstProLesson = lessons.find((lesson) => isProLocked(lesson, isPro));
   return (

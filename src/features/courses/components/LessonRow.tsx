@@ -22,12 +22,15 @@ type LessonRowProps = {
 export function LessonRow({ lesson, isNextToUnlock, onPress }: LessonRowProps) {
   const styles = useStyles();
   const isPro = useAppSelector(selectIsPro);
-  const progressByLesson = useAppSelector(selectProgressByLesson);
-  const lessonState = getLessonState(lesson, progressByLesson);
+  const lessonState = useAppSelector((root) =>
+    getLessonState(lesson, selectProgressByLesson(root)),
+  );
   const state: RowState = isProLocked(lesson, isPro) ? "proLocked" : lessonState;
   // A lesson that was passed before a subscription lapsed keeps its tick and its stars.
   const isPassed = lessonState === "passed";
-  const starCount = progressByLesson[lesson.id]?.bestStars ?? 0;
+  const starCount = useAppSelector(
+    (root) => selectProgressByLesson(root)[lesson.id]?.bestStars ?? 0,
+  );
 
   const subtitle =
     state === "locked" && isNextToUnlock

@@ -3,7 +3,7 @@ import type { Lesson } from "@/domain/lesson/types";
 import type { Drill } from "@/domain/run/drill";
 import { useProGate } from "@/features/billing";
 import { useStackNavigation } from "@/routes";
-import { useAppSelector } from "@/store/hooks";
+import { useAppStore } from "@/store/hooks";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 
 /**
@@ -13,11 +13,11 @@ import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 export function useOpenLesson(navigationMethod: "navigate" | "replace" = "navigate") {
   const navigation = useStackNavigation();
   const runWithPro = useProGate();
-  const progressByLesson = useAppSelector(selectProgressByLesson);
+  const store = useAppStore();
   const openScreen: typeof navigation.replace = navigation[navigationMethod];
 
   function showLesson(lesson: Lesson, drill?: Drill) {
-    if (getLessonState(lesson, progressByLesson) === "locked") {
+    if (getLessonState(lesson, selectProgressByLesson(store.getState())) === "locked") {
       openScreen("LessonPreview", { lessonId: lesson.id });
     } else {
       openScreen("Player", { lesson, drill });

@@ -13,22 +13,26 @@ import { formatStarTotal } from "../lessonLabels";
 export function CoursesScreen() {
   const { hasTwoColumns } = useWindowLayout();
   const isPro = useAppSelector(selectIsPro);
-  const progressByLesson = useAppSelector(selectProgressByLesson);
-  const { courseId } = getNextLesson(LESSONS, progressByLesson, isPro) ?? FIRST_LESSON;
+  const { courseId } = useAppSelector(
+    (state) => getNextLesson(LESSONS, selectProgressByLesson(state), isPro) ?? FIRST_LESSON,
+  );
   const CourseList = hasTwoColumns ? CourseSplitView : CourseAccordion;
+  return (
+    <Screen isScrollable={false} header={<LargeHeader title="Courses" trailing={<StarTotal />} />}>
+      {/* The key reopens the list at the current course whenever that changes. */}
+      <CourseList key={courseId} initialCourse={getCourse(courseId)} />
+    </Screen>
+  );
+}
 
-  const starTotal = (
+function StarTotal() {
+  const progressByLesson = useAppSelector(selectProgressByLesson);
+  return (
     <Chip
       icon="star"
       iconColor="brass"
       label={String(countStars(LESSON_IDS, progressByLesson))}
       accessibilityLabel={formatStarTotal(LESSON_IDS, progressByLesson)}
     />
-  );
-  return (
-    <Screen isScrollable={false} header={<LargeHeader title="Courses" trailing={starTotal} />}>
-      {/* The key reopens the list at the current course whenever that changes. */}
-      <CourseList key={courseId} initialCourse={getCourse(courseId)} />
-    </Screen>
   );
 }

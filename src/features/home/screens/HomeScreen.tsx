@@ -3,7 +3,7 @@ import { LESSON_IDS } from "@/content/catalog";
 import { MyGroovesCard } from "@/features/compose";
 import { Celebration } from "@/features/courses";
 import { StreakCard, WeakestDrumCard } from "@/features/progress";
-import { selectSubscription } from "@/store/entitlementSlice";
+import { selectSubscriptionStatus } from "@/store/entitlementSlice";
 import { useAppSelector } from "@/store/hooks";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 import { useWindowLayout } from "@/theme";
@@ -18,7 +18,7 @@ import { getHomeState } from "../homeState";
 
 export function HomeScreen() {
   const { isTablet } = useWindowLayout();
-  const { status } = useAppSelector(selectSubscription);
+  const status = useAppSelector(selectSubscriptionStatus);
   const state = getHomeState(useAppSelector(selectProgressByLesson), status);
 
   const lessonCards = (

@@ -6,7 +6,7 @@ import type { Lesson } from "@/domain/lesson/types";
 import { createRunRecord, hasPadHits } from "@/domain/run/result";
 import type { Run } from "@/domain/run/types";
 import { useStackNavigation } from "@/routes";
-import { useAppSelector } from "@/store/hooks";
+import { useAppStore } from "@/store/hooks";
 import { choosePads } from "@/store/kitSlice";
 import { selectProgressByLesson } from "@/store/lessonProgressSlice";
 import { saveRun, saveRunCheckpoint } from "@/store/runs";
@@ -19,7 +19,8 @@ import { useWriteQueue } from "./useWriteQueue";
  */
 export function useRunStorage(lesson: Lesson, run: Run) {
   const navigation = useStackNavigation();
-  const [previousProgress] = useState(useAppSelector(selectProgressByLesson)[lesson.id]);
+  const store = useAppStore();
+  const [previousProgress] = useState(() => selectProgressByLesson(store.getState())[lesson.id]);
   const { addWrite, commitWrites, discardWrites, hasWriteFailed } = useWriteQueue();
   const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
 

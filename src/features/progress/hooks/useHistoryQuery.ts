@@ -1,8 +1,9 @@
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { useEffect, useReducer, useState } from "react";
 
 import type { Sql } from "@/database/database";
-import { selectHistory } from "@/store/historySlice";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectHistoryLoadCount } from "@/store/historySlice";
+import { useAppStore } from "@/store/hooks";
 import { runOwnerTransaction } from "@/store/ownerData";
 
 type Query<Data> = (sql: Sql, ownerId: string) => Promise<Data>;
@@ -14,18 +15,32 @@ type Outcome<Data> = { query: Query<Data>; data?: Data; hasFailed: boolean };
  * sync. `query` must be memoized; `data` is undefined until that query's first result.
  */
 export function useHistoryQuery<Data>(query: Query<Data>) {
-  const dispatch = useAppDispatch();
-  const history = useAppSelector(selectHistory);
+  const store = useAppStore();
   const [retryCount, retry] = useReducer((count) => count + 1, 0);
   const [outcome, setOutcome] = useState<Outcome<Data>>();
 
+  // A subscription in place of a selector, so that an unchanged result causes no render.
   useEffect(() => {
-    // Transactions finish in the order requested, so the last outcome is that of the last query.
-    dispatch(runOwnerTransaction(query)).then(
-      (data) => setOutcome({ query, data, hasFailed: false }),
-      () => setOutcome({ query, hasFailed: true }),
-    );
-  }, [dispatch, query, history, retryCount]);
+    let handledLoadCount: number | undefined;
+
+    function updateOutcome(next: Outcome<Data>) {
+      setOutcome((current) => copyWithStructuralSharing(current, next));
+    }
+
+    function runQuery() {
+      const loadCount = selectHistoryLoadCount(store.getState());
+      if (loadCount === handledLoadCount) return;
+      handledLoadCount = loadCount;
+      // Transactions finish in the order requested, so the last outcome is that of the last query.
+      store.dispatch(runOwnerTransaction(query)).then(
+        (data) => updateOutcome({ query, data, hasFailed: false }),
+        () => updateOutcome({ query, hasFailed: true }),
+      );
+    }
+
+    runQuery();
+    return store.subscribe(runQuery);
+  }, [store, query, retryCount]);
 
   const currentOutcome = outcome?.query === query ? outcome : undefined;
   return { data: currentOutcome?.data, hasFailed: currentOutcome?.hasFailed ?? false, retry };
