@@ -32,6 +32,9 @@ function createLesson(source: LessonSource, courseId: string, order: number): Ca
   const { title, focus, bpm, timeSig = "4/4", phraseBars, previewBar = 1, steps } = source;
   const { idea, counting, mistake, newSymbols = [] } = source;
   const id = formatLessonId(courseId, order);
+  let pattern: ReturnType<typeof parseSteps> | undefined;
+  // Parsed on first use, because a launch needs the notes of only a few lessons.
+  const getPattern = () => (pattern ??= parseSteps(id, timeSig, steps));
   return {
     id,
     courseId,
@@ -45,7 +48,12 @@ function createLesson(source: LessonSource, courseId: string, order: number): Ca
     phraseBars,
     bpm,
     timeSig,
-    ...parseSteps(id, timeSig, steps),
+    get bars() {
+      return getPattern().bars;
+    },
+    get notes() {
+      return getPattern().notes;
+    },
   };
 }
 
