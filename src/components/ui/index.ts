@@ -2,6 +2,7 @@ export { Button } from "./Button";
 export { Card, HeroCard } from "./Card";
 export { Chip } from "./Chip";
 export { Confirmation, ConfirmationSheet } from "./Confirmation";
+export { Deferred } from "./Deferred";
 export { EmptyState, LoadingState } from "./EmptyState";
 export { Header, LargeHeader } from "./Header";
 export { Icon, ICON_FONT_ASSETS, type IconName } from "./Icon";

@@ -15,10 +15,11 @@ export function findMaximum<Item>(
   ...keySelectors: ((item: Item) => number)[]
 ): Item | undefined {
   function isGreater(item: Item, other: Item): boolean {
-    const difference = keySelectors
-      .map((getKey) => getKey(item) - getKey(other))
-      .find((value) => Math.abs(value) > FLOAT_TOLERANCE);
-    return difference !== undefined && difference > 0;
+    for (const getKey of keySelectors) {
+      const difference = getKey(item) - getKey(other);
+      if (Math.abs(difference) > FLOAT_TOLERANCE) return difference > 0;
+    }
+    return false;
   }
 
   let maximum: Item | undefined;

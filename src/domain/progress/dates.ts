@@ -40,7 +40,7 @@ export function getMonthStart(date: LocalDate): LocalDate {
 }
 
 export function getDayOfMonth(date: LocalDate): number {
-  return parseDate(date).day;
+  return Number(date.slice(-2));
 }
 
 export function listWeekDates(weekStart: LocalDate): LocalDate[] {

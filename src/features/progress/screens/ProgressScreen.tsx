@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 
-import { AdaptiveColumns, LargeHeader, Screen } from "@/components/ui";
+import { AdaptiveColumns, Deferred, LargeHeader, Screen } from "@/components/ui";
 import type { LocalDate } from "@/domain/progress/dates";
 import type { History } from "@/domain/progress/history";
 import { selectHistory } from "@/store/historySlice";
@@ -17,18 +17,22 @@ import { useToday } from "../hooks/useToday";
 
 export function ProgressScreen() {
   const history = useAppSelector(selectHistory);
+  // This tab stays mounted, and its charts must not delay Results when a run is saved.
+  const deferredHistory = useDeferredValue(history);
   return (
     <Screen header={<LargeHeader title="Progress" />}>
       {history.firstDate === null ? (
         <EmptyProgress />
       ) : (
-        <ProgressCards history={history} firstDate={history.firstDate} />
+        <ProgressCards history={deferredHistory} firstDate={history.firstDate} />
       )}
     </Screen>
   );
 }
 
-function ProgressCards({ history, firstDate }: { history: History; firstDate: LocalDate }) {
+type ProgressCardsProps = { history: History; firstDate: LocalDate };
+
+const ProgressCards = memo(function ProgressCards({ history, firstDate }: ProgressCardsProps) {
   const today = useToday();
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   return (
@@ -42,13 +46,13 @@ function ProgressCards({ history, firstDate }: { history: History; firstDate: Lo
           </>
         }
         second={
-          <>
+          <Deferred>
             <CalendarCard firstDate={firstDate} today={today} onOpenDay={setOpenDate} />
             <MinutesCard history={history} today={today} />
-          </>
+          </Deferred>
         }
       />
       {openDate !== null && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AdaptiveColumns, Column, Row } from "@/components/ui";
+import { AdaptiveColumns, Column, Deferred, Row } from "@/components/ui";
 import { useWindowLayout } from "@/theme";
 
 type ResultLayoutProps = Record<"score" | "celebration" | "tip" | "details" | "review", ReactNode>;
@@ -34,7 +34,7 @@ export function ResultLayout({ score, celebration, tip, details, review }: Resul
           {details}
         </>
       }
-      second={review}
+      second={review && <Deferred>{review}</Deferred>}
     />
   );
 }
