@@ -2,10 +2,12 @@ import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   ReduceMotion,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
 
 import { NoteheadIcon } from "@/components/staff";
 import { Column, Row, Text } from "@/components/ui";
@@ -55,6 +57,13 @@ type PadProps = {
   onActivate: () => void;
 };
 
+function startFlash(opacity: SharedValue<number>) {
+  "worklet";
+  opacity.set(FLASH_OPACITY);
+  // Nothing moves, and skipping the fade would remove the only visible feedback.
+  opacity.set(withTiming(0, { duration: motion.normalMs, reduceMotion: ReduceMotion.Never }));
+}
+
 export function Pad({ frame, hits, onActivate }: PadProps) {
   const { voice, ...bounds } = frame;
   const { colors } = useTheme();
@@ -65,12 +74,7 @@ export function Pad({ frame, hits, onActivate }: PadProps) {
   useEffect(
     () =>
       hits.subscribe((hitVoice) => {
-        if (hitVoice !== voice) return;
-        flashOpacity.set(FLASH_OPACITY);
-        // Nothing moves, and skipping the fade would remove the only visible feedback.
-        flashOpacity.set(
-          withTiming(0, { duration: motion.normalMs, reduceMotion: ReduceMotion.Never }),
-        );
+        if (hitVoice === voice) scheduleOnUI(startFlash, flashOpacity);
       }),
     [hits, voice, flashOpacity],
   );
