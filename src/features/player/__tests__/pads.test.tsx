@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 
-import { renderPlayer } from "./renderPlayer";
+import { BEAT_MS, renderPlayer } from "./renderPlayer";
 
 jest.mock("expo-haptics", () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
 
@@ -41,10 +41,11 @@ test("a touch that Android delivers to another view of the screen still plays it
 });
 
 test("a hit is graded by the touch's timestamp, not by its arrival", async () => {
-  const { services, startRun } = await renderPlayer({ lessonId });
+  const { services, startRun, advanceTime } = await renderPlayer({ lessonId });
   await startRun(120);
   await touchPads({ ...RIGHT_TOUCH, timestamp: services.clock.getTimeMs() - 120 });
-  expect(screen.getByTestId("perfect-filled")).toBeOnTheScreen();
+  await advanceTime(BEAT_MS / 4);
+  expect(screen.getByLabelText("Bar 1: Kick perfect")).toBeOnTheScreen();
 });
 
 test("left-handed pads are mirrored", async () => {
